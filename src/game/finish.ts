@@ -1,0 +1,38 @@
+import { lastPlay, presentOf } from '@/game/clock';
+import { pullBack } from '@/game/log';
+import { laterOf, nominalEnd, playedAt, stopped } from '@/game/time';
+import type { Game, Moment } from '@/game/types';
+
+/** When the game ended, if it ends now: at the clock, or at the last event if that is later. */
+export function endOf(game: Game, now: number): Moment {
+  const end = lastPlay(game, presentOf(game, now));
+  const last = game.events.at(-1);
+  return last && playedAt(game, last) > playedAt(game, end) ? laterOf(end, last) : end;
+}
+
+/** Ends the game at `end`. Later events move back to it, and later whistles go. */
+function endedAt(game: Game, end: Moment): Game {
+  const { period, gameTimeSeconds } = end;
+  const nominal = nominalEnd(game, period);
+  const whistled = game.whistles.length >= period && gameTimeSeconds >= nominal;
+  return {
+    ...game,
+    whistles: [...game.whistles.slice(0, period - 1), ...(whistled ? [gameTimeSeconds] : [])],
+    events: pullBack(game.events, end, 3),
+    clock: { elapsedMs: (whistled ? nominal : gameTimeSeconds) * 1000, runningSince: null },
+  };
+}
+
+/** The game as Save would lock it, with every timer stopped. `corrected` is an end that the user has set. */
+export function finished(game: Game, corrected: Moment | null, now: number): Game {
+  const end = endOf(game, now);
+  const atWhistle = game.whistles.length >= end.period;
+  const clock = { elapsedMs: nominalEnd(game, end.period) * 1000, runningSince: null };
+  return {
+    ...(corrected || !atWhistle ? endedAt(game, corrected ?? end) : { ...game, clock }),
+    stopwatch: { ...game.stopwatch, ...stopped(game.stopwatch, now) },
+    queue: [],
+    status: 'saved',
+    savedAt: now,
+  };
+}
