@@ -1,0 +1,103 @@
+import { presentOf } from '@/game/clock';
+import type { Code } from '@/game/codes';
+import type { Outcome } from '@/game/entry/outcome';
+import { needingFix, wearing } from '@/game/replay';
+import type { KickType, ScoreType } from '@/game/scoring';
+import { isOn, spellsOf } from '@/game/standing';
+import { bySide, type HalfLength, type Side } from '@/game/types';
+import { brokenText } from '@/game/wording';
+import { setWhistle, startOrPause } from '@/store/game-actions';
+
+import type { Sideline } from './sideline';
+
+type Happening =
+  | { kind: 'score'; scoreType: ScoreType; player: number | null }
+  | { kind: 'missedKick'; kickType: KickType; player: number | null }
+  | { kind: 'substitution'; code: Code; off: number | null; on: number | null; for?: number }
+  | { kind: 'card'; code: Code; player: number }
+  | { kind: 'notReturning'; player: number };
+
+/** A match timeline, as docs/development.md describes it. */
+export type Timeline = {
+  home: string;
+  away: string;
+  halfLength: HalfLength;
+  squads: Record<Side, { starters: number[]; bench: number[] }>;
+  halfTimeAt: number;
+  fullTimeAt: number;
+  events: ({ half: 1 | 2; seconds: number; team: Side } & Happening)[];
+};
+
+type TeamResult = {
+  score: number;
+  onField: number[];
+  offReasons: Record<number, Code>;
+  spells: Record<number, number[][]>;
+};
+
+function enter(app: Sideline, team: Side, event: Happening): Outcome {
+  const tap = (shirt: number) => ({ from: 'player', team, shirt }) as const;
+  const play = { from: 'play', action: 'try' } as const;
+  switch (event.kind) {
+    case 'score':
+      return app.enter(play, team, event.scoreType, { playerId: event.player });
+    case 'missedKick':
+      return app.enter(play, team, `missed-${event.kickType}`, { playerId: event.player });
+    case 'card':
+      return app.enter({ from: 'card' }, team, event.code, { playerOffId: event.player });
+    case 'notReturning':
+      return app.enter(tap(event.player), team, 'notReturning');
+    case 'substitution': {
+      const { code, off, on } = event;
+      if (on && wearing(app.match, team, on)?.state === 'injured') app.enter(tap(on), team, 'makeAvailable');
+      const opening = event.for ? tap(event.for) : ({ from: 'change', team } as const);
+      return app.enter(opening, team, code, { playerOffId: off, playerOnId: on });
+    }
+  }
+}
+
+/** Records a timeline as a user would, with the clock running. Returns the messages for whatever was turned down. */
+export function playMatch(app: Sideline, timeline: Timeline): string[] {
+  const squads = bySide((side) => {
+    const { starters, bench } = timeline.squads[side];
+    return [...starters, ...bench].map((key) => ({
+      key,
+      number: String(key),
+      name: '',
+      starter: starters.includes(key),
+    }));
+  });
+  app.newGame({ teams: timeline, halfLength: timeline.halfLength, squads });
+
+  const refused: string[] = [];
+  const runTo = (seconds: number): void =>
+    app.wait(Math.max(0, seconds - presentOf(app.game, app.now).moment.gameTimeSeconds));
+  for (const [half, whistle] of [
+    [1, timeline.halfTimeAt],
+    [2, timeline.fullTimeAt],
+  ] as const) {
+    app.store.dispatch(startOrPause());
+    for (const event of timeline.events.filter((candidate) => candidate.half === half)) {
+      runTo(event.seconds);
+      const outcome = enter(app, event.team, event);
+      if (outcome.status !== 'ready') refused.push(outcome.text);
+    }
+    runTo(whistle);
+    app.store.dispatch(setWhistle(half));
+  }
+  return [...refused, ...needingFix(app.match).map((step) => brokenText(app.match, step))];
+}
+
+export function resultOf(app: Sideline, side: Side): TeamResult {
+  const { played } = presentOf(app.game, app.now);
+  const result: TeamResult = { score: app.match.score[side], onField: [], offReasons: {}, spells: {} };
+  for (const standing of app.match.squads[side]) {
+    const { number } = standing.player;
+    if (isOn(standing)) result.onField.push(number);
+    if (standing.reason) result.offReasons[number] = standing.reason;
+    result.spells[number] = spellsOf(standing, played)
+      .filter(({ state }) => state === 'onField')
+      .map(({ from, to }) => [from, to]);
+  }
+  return result;
+}

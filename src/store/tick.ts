@@ -1,0 +1,49 @@
+import { followPhoneTime } from '@/game/clock';
+import { replay } from '@/game/replay';
+import { dueAlerts } from '@/game/timers';
+import { keep } from '@/store/library-actions';
+import { liveUpdated } from '@/store/live-slice';
+import { selectLiveGame, selectPresent } from '@/store/selectors';
+import type { Thunk } from '@/store/store';
+
+const JITTER_MS = 1_000;
+
+/**
+ * Reads the phone's time into the store. If it has been set back, the games in progress move with it.
+ * A jump forward looks just like a locked phone, whose uptime stands still, so it counts as time passed.
+ */
+export const readTime = (): Thunk<number> => (dispatch, getState, services) => {
+  const now = services.now();
+  const epoch = now - services.uptime();
+  const jump = Math.round(epoch - services.epoch);
+  services.epoch = epoch;
+  const { library, live } = getState();
+  if (jump < -JITTER_MS && !library.saving) {
+    for (const game of Object.values(library.games)) {
+      if (game.status === 'inProgress') dispatch(keep(followPhoneTime(game, jump)));
+    }
+    const { sheet } = live;
+    const moved = sheet &&
+      'draft' in sheet && { ...sheet.draft, openedAt: sheet.draft.openedAt + jump, touchedAt: now };
+    dispatch(liveUpdated({ lastAction: null, sheet: moved ? { ...sheet, draft: moved } : sheet }));
+  }
+  dispatch(liveUpdated({ now }));
+  return now;
+};
+
+/** Moves the screens' time on, and announces each bin or case once as it falls due. */
+export const tick =
+  (): Thunk =>
+  (dispatch, getState, { notify }) => {
+    dispatch(readTime());
+    const state = getState();
+    const game = selectLiveGame(state);
+    const due = game ? dueAlerts(replay(game), selectPresent(state)) : [];
+    const { announced } = state.live;
+    const [first, ...others] = due
+      .filter(({ eventId }) => !announced.includes(eventId))
+      .map(({ text }) => text);
+    if (first) notify({ title: [first, ...others].join('\n'), urgent: true });
+    if (first || due.length !== announced.length)
+      dispatch(liveUpdated({ announced: due.map(({ eventId }) => eventId) }));
+  };
