@@ -111,3 +111,7 @@ export function brokenText(facts: Facts, step: Step): string {
   const cause = step.fault && faultText(step.fault, null);
   return `${momentText(facts, step.event)} ${stepText(facts, step)}: ${cause}`;
 }
+
+export function resultText({ homeTeam, awayTeam }: Teams, score: Score): string {
+  return `${homeTeam} ${scoreText(score)} ${awayTeam}`;
+}

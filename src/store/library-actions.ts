@@ -59,18 +59,18 @@ export const createGame =
 
 /** Brings a game into the store, making it the current one if it is in progress. Says why if it cannot. */
 export const openGame =
-  (id: string): Thunk<Promise<boolean>> =>
+  (id: string): Thunk<Promise<Game | null>> =>
   async (dispatch, getState, { archive, notify }) => {
     const { games, listings } = getState().library;
     const game = !Object.hasOwn(listings, id) ? 'missing' : (games[id] ?? (await archive.read(id)));
     if (typeof game === 'string') {
       if (game !== 'missing') dispatch(library.foundUnopenable({ id, status: game }));
       notify({ title: UNOPENABLE_WORDS[game] });
-      return false;
+      return null;
     }
     if (!games[id]) dispatch(library.gameChanged(game));
     if (game.status === 'inProgress') dispatch(makeCurrent(id));
-    return true;
+    return game;
   };
 
 export const deleteGame =
