@@ -1,0 +1,55 @@
+import type { Summary, SummarySection } from '@/game/summary';
+import { dotted, scoreText } from '@/game/wording';
+import { STYLES } from '@/report/page';
+
+const COLUMNS = ['time', 'code', 'who', 'detail', 'value'] as const;
+
+/** A section of up to this many rows is kept on one page. */
+const SHORT_ROWS = 8;
+
+const NONE = '<p class="none">None</p>';
+
+const escaped = (text: string): string => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+function tableOf({ rows, unit = '' }: SummarySection): string {
+  const heads = { time: 'Time', code: 'Code', who: 'Who', detail: 'Detail', value: unit };
+  const columns = COLUMNS.filter((column) => rows.some((row) => row[column] !== undefined));
+  const line = (tag: string, cells: Partial<Record<(typeof COLUMNS)[number], string | null>>): string =>
+    `<tr>${columns.map((column) => `<${tag} class="${column}">${escaped(cells[column] ?? '')}</${tag}>`).join('')}</tr>`;
+  return `<table><thead>${line('th', heads)}</thead><tbody>${rows.map((row) => line('td', row)).join('\n')}</tbody></table>`;
+}
+
+function sectionOf(section: SummarySection): string {
+  const { title, note, rows } = section;
+  return `<section${rows.length <= SHORT_ROWS ? ' class="short"' : ''}>
+<h2>${escaped(title)}</h2>
+${note ? `<p class="note">${escaped(note)}</p>` : ''}
+${rows.length > 0 ? tableOf(section) : NONE}
+</section>`;
+}
+
+/** The summary as a page to print. It loads nothing from outside itself. */
+export function htmlOf(summary: Summary, title: string): string {
+  const { homeTeam, awayTeam, date, score, result, sections, notes } = summary;
+  return `<!DOCTYPE html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escaped(title)}</title>
+<style>${STYLES}</style>
+</head>
+<body>
+<header>
+<p>${escaped(dotted('Match report', date))}</p>
+<h1><bdi>${escaped(homeTeam)}</bdi> <b>${scoreText(score)}</b> <bdi>${escaped(awayTeam)}</bdi></h1>
+<p>${escaped(result)}</p>
+</header>
+${sections.map(sectionOf).join('\n')}
+<section>
+<h2>Notes</h2>
+${notes ? `<p class="notes" dir="auto">${escaped(notes)}</p>` : NONE}
+</section>
+</body>
+</html>`;
+}
