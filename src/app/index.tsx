@@ -1,0 +1,1 @@
+export { GamesList as default } from '@/components/games/games-list';

@@ -1,0 +1,144 @@
+import { useState, type ReactElement } from 'react';
+
+import { ActionMenu, type OnPick } from '@/components/entry/action-menu';
+import { EntryHeading } from '@/components/entry/entry-heading';
+import { ShirtPicker } from '@/components/entry/shirt-picker';
+import { TimeBar } from '@/components/entry/time-bar';
+import { Verdict } from '@/components/entry/verdict';
+import { Button } from '@/components/ui/button';
+import { Answers, BreaksQuestion } from '@/components/ui/question';
+import { Segments } from '@/components/ui/segments';
+import { SheetPage } from '@/components/ui/sheet';
+import { TimeForm } from '@/components/ui/time-form';
+import { Txt } from '@/components/ui/txt';
+import { lastOpenPeriod, timeFault } from '@/game/clock';
+import { isPlay } from '@/game/entry/actions';
+import type { Draft } from '@/game/entry/draft';
+import { removeEvent } from '@/game/log';
+import { newlyBroken } from '@/game/replay';
+import { periodStart } from '@/game/time';
+import { SIDES, type Game, type Moment } from '@/game/types';
+import { brokenText, teamName } from '@/game/wording';
+import { useAppDispatch, useAppSelector, usePresent } from '@/hooks/use-store';
+import { cancelEntry, confirmEntry, pickEntry } from '@/store/entry-actions';
+import { deleteEvent } from '@/store/game-actions';
+import { latestPlan } from '@/store/selectors';
+
+function EventTimeForm({
+  game,
+  moment,
+  onSet,
+  onCancel,
+}: {
+  game: Game;
+  moment: Moment;
+  onSet: (time: Moment) => void;
+  onCancel: () => void;
+}): ReactElement {
+  const lastPeriod = usePresent(lastOpenPeriod);
+  const now = useAppSelector(
+    ({ live }) => live.now,
+    (a, b) => Math.abs(a - b) < 1000,
+  );
+  return (
+    <TimeForm
+      title="Time of the event"
+      initial={moment}
+      lastPeriod={lastPeriod}
+      faultOf={(time) => timeFault(game, time, now)}
+      onSet={onSet}
+      onCancel={onCancel}
+    />
+  );
+}
+
+/** Records, edits or pre-loads an event. All that it offers and says comes from the plan for its draft. */
+export function EntrySheet({ game, draft }: { game: Game; draft: Draft }): ReactElement {
+  const dispatch = useAppDispatch();
+  const [settingTime, setSettingTime] = useState(false);
+  const [warning, setWarning] = useState<{ breaks: string[]; go: () => void } | null>(null);
+  const { title, moment, asksTeam, menus, pickers, outcome } = latestPlan(game, draft);
+  const { editId, queued, team, action, recorded } = draft;
+  const pick: OnPick = (picked) => dispatch(pickEntry(picked));
+
+  function unlessItBreaks(breaks: string[], go: () => void): void {
+    if (breaks.length > 0) setWarning({ breaks, go });
+    else go();
+  }
+  function confirm(another: boolean): void {
+    if (outcome.status === 'ready') unlessItBreaks(outcome.breaks, () => dispatch(confirmEntry(another)));
+  }
+  function remove(id: number): void {
+    const without = removeEvent(game, id);
+    unlessItBreaks(
+      newlyBroken(game, without).map((step) => brokenText(without, step)),
+      () => dispatch(deleteEvent(id)),
+    );
+  }
+  function nudge(seconds: number): void {
+    const gameTimeSeconds = Math.max(periodStart(game, moment.period), moment.gameTimeSeconds + seconds);
+    pick({ time: { ...moment, gameTimeSeconds } });
+  }
+
+  if (warning) {
+    const go = (): void => {
+      warning.go();
+      setWarning(null);
+    };
+    return <BreaksQuestion breaks={warning.breaks} onGo={go} onCancel={() => setWarning(null)} />;
+  }
+  if (settingTime) {
+    const set = (time: Moment): void => {
+      pick({ time });
+      setSettingTime(false);
+    };
+    return <EventTimeForm game={game} moment={moment} onSet={set} onCancel={() => setSettingTime(false)} />;
+  }
+
+  const blocked = outcome.status !== 'ready';
+  const footer = (
+    <>
+      <Verdict outcome={outcome} />
+      <Answers
+        go="Confirm"
+        disabled={blocked}
+        onGo={() => confirm(false)}
+        onCancel={() => dispatch(cancelEntry())}
+      >
+        {editId !== null && <Button label="Delete" look="danger" onPress={() => remove(editId)} />}
+        {editId === null && !queued && !isPlay(action) && (
+          <Button label="+ Another" disabled={blocked} onPress={() => confirm(true)} />
+        )}
+      </Answers>
+    </>
+  );
+  return (
+    <SheetPage
+      top={!queued && <TimeBar moment={moment} onNudge={nudge} onEdit={() => setSettingTime(true)} />}
+      footer={footer}
+    >
+      {!!recorded && <Txt kind="small" tone="green">{`Recorded: ${recorded}`}</Txt>}
+      <EntryHeading game={game} draft={draft} title={title} />
+      {asksTeam && (
+        <Segments
+          title="Team"
+          options={SIDES}
+          value={team}
+          words={(side) => teamName(game, side)}
+          onChange={(side) => pick({ team: side })}
+        />
+      )}
+      {menus.map((menu) => (
+        <ActionMenu key={menu.question} menu={menu} onPick={pick} />
+      ))}
+      {pickers.map((picker) => (
+        <ShirtPicker
+          key={picker.role + picker.team}
+          picker={picker}
+          teamName={teamName(game, picker.team)}
+          onPick={pick}
+        />
+      ))}
+    </SheetPage>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import type { OnPick } from '@/components/entry/action-menu';
+import { Choice } from '@/components/ui/choice';
+import { common } from '@/components/ui/common';
+import { Input } from '@/components/ui/field';
+import { Caption, Txt } from '@/components/ui/txt';
+import { TOUCH, space } from '@/constants/tokens';
+import type { Picker, ShirtChoice } from '@/game/entry/pickers';
+import type { Role, Side } from '@/game/types';
+
+function Shirt({
+  shirt,
+  label,
+  team,
+  role,
+  width,
+  selected,
+  outlined,
+  onPick,
+}: {
+  shirt: number;
+  label: string;
+  team: Side;
+  role: Role;
+  width: number;
+  selected: boolean;
+  outlined: boolean;
+  onPick: OnPick;
+}): ReactElement {
+  return (
+    <Choice
+      figure={String(shirt)}
+      aria-label={label}
+      selected={selected}
+      outlined={outlined}
+      style={{ width }}
+      onPress={() => onPick({ team, role, shirt })}
+    />
+  );
+}
+
+/** One team's shirts for one part in the event, with ways to name nobody or to type a number. */
+export function ShirtPicker({
+  picker,
+  teamName,
+  onPick,
+}: {
+  picker: Picker;
+  teamName: string;
+  onPick: OnPick;
+}): ReactElement {
+  const { role, team, question, choices, replacedEarlier, selected, none, other, typed } = picker;
+  const room = useWindowDimensions().width - 2 * space.gutter + space.xs;
+  const width = Math.floor(room / Math.floor(room / (TOUCH + space.xs + space.hair / 2))) - space.xs;
+
+  const shirts = (list: ShirtChoice[], outlined: boolean): ReactElement[] =>
+    list.map(({ shirt, name }) => (
+      <Shirt
+        key={shirt}
+        shirt={shirt}
+        label={[`${teamName} ${shirt}`, name, outlined && 'replaced earlier'].filter(Boolean).join(', ')}
+        team={team}
+        role={role}
+        width={width}
+        selected={shirt === selected && typed === null}
+        outlined={outlined}
+        onPick={onPick}
+      />
+    ));
+  const word = (words: string, chosen: boolean, onPress: () => void): ReactElement => (
+    <Choice
+      words={words}
+      aria-label={`${words}, ${teamName}`}
+      selected={chosen}
+      style={{ minWidth: 2 * width + space.xs }}
+      onPress={onPress}
+    />
+  );
+
+  return (
+    <View role="group" aria-label={question} style={common.tight}>
+      <Caption>{question}</Caption>
+      <View style={common.wrap}>
+        {shirts(choices, false)}
+        {none && word(none, selected === null, () => onPick({ team, role, shirt: null }))}
+        {other && typed === null && word(other, false, () => onPick({ team, role, text: '' }))}
+        {typed !== null && (
+          <Input
+            label={`${teamName} shirt number`}
+            placeholder="1–99"
+            digits
+            autoFocus
+            value={typed}
+            onChangeText={(text) => onPick({ team, role, text })}
+            style={{ width: 2 * width + space.xs }}
+          />
+        )}
+      </View>
+      {replacedEarlier.length > 0 && (
+        <View style={[common.wrap, styles.earlier]}>
+          <Txt kind="small" tone="muted" style={{ minWidth: 2 * width + space.xs }}>
+            Replaced earlier
+          </Txt>
+          {shirts(replacedEarlier, true)}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ earlier: { alignItems: 'center' } });

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { GameCard, listingText } from '@/components/games/game-card';
+import { routeOf } from '@/components/shell/game-gate';
+import { Button } from '@/components/ui/button';
+import { common } from '@/components/ui/common';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Question } from '@/components/ui/question';
+import { Screen, TitleBar } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { deleteGame, launch, openGame } from '@/store/library-actions';
+import { selectListings } from '@/store/selectors';
+import type { Listing } from '@/store/storage/format';
+
+/** The home screen: every game, newest first. */
+export function GamesList(): ReactElement {
+  const dispatch = useAppDispatch();
+  const listings = useAppSelector(selectListings);
+  const failed = useAppSelector(({ library }) => library.phase === 'failed');
+  const [doomed, setDoomed] = useState<Listing | null>(null);
+  const spare = (): void => setDoomed(null);
+
+  async function open({ id }: Listing): Promise<void> {
+    const game = await dispatch(openGame(id));
+    if (game) router.navigate(routeOf(game));
+  }
+
+  const footer = failed ? (
+    <Button label="Try again" look="main" onPress={() => dispatch(launch())} />
+  ) : (
+    <Button label="New game" look="main" onPress={() => router.navigate('/new')} />
+  );
+  const empty = failed ? (
+    <EmptyState title="Your games could not be read" hint="Nothing has been changed." />
+  ) : (
+    <EmptyState
+      title="No games yet"
+      hint="Set up a game, then record it from the sideline. Everything stays on this phone."
+    />
+  );
+
+  return (
+    <>
+      <Screen header={<TitleBar title="Rugby Sideline" />} footer={footer} covered={!!doomed}>
+        <FlatList
+          data={listings}
+          renderItem={({ item }) => <GameCard listing={item} onOpen={open} onDelete={setDoomed} />}
+          ListEmptyComponent={empty}
+          initialNumToRender={6}
+          windowSize={3}
+          contentContainerStyle={[common.page, styles.list]}
+        />
+      </Screen>
+      <Sheet onClose={spare}>
+        {doomed && (
+          <Question
+            title="Delete this game?"
+            lines={[listingText(doomed), 'This cannot be undone.']}
+            go="Delete"
+            danger
+            onCancel={spare}
+            onGo={() => {
+              dispatch(deleteGame(doomed.id));
+              spare();
+            }}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flexGrow: 1 } });

@@ -1,0 +1,38 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EventButtons } from '@/components/live/event-buttons';
+import { LiveHeader } from '@/components/live/live-header';
+import { LiveSheets } from '@/components/live/live-sheets';
+import { Panes } from '@/components/live/panes';
+import { TimerStrip } from '@/components/live/timer-strip';
+import { Screen } from '@/components/ui/screen';
+import { space } from '@/constants/tokens';
+import { replay } from '@/game/replay';
+import type { Game, Side } from '@/game/types';
+import { useAppSelector } from '@/hooks/use-store';
+
+/** The screen that records the match. */
+export function LiveGame({ game }: { game: Game }): ReactElement {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const covered = useAppSelector(({ live }) => live.sheet !== null);
+  const [team, setTeam] = useState<Side>('home');
+  const match = replay(game);
+  return (
+    <>
+      <Screen covered={covered} header={<LiveHeader id={game.id} match={match} />}>
+        <ScrollView contentContainerStyle={styles.page}>
+          <EventButtons team={team} />
+          <TimerStrip match={match} stopwatch={game.stopwatch} />
+          <Panes match={match} queued={game.queue.length} team={team} onTeam={setTeam} />
+        </ScrollView>
+      </Screen>
+      <LiveSheets game={game} team={team} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: space.gutter, paddingVertical: space.sm, gap: space.sm },
+});

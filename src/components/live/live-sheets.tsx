@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { EntrySheet } from '@/components/entry/entry-sheet';
+import { ClockMenu, WhistleSheet } from '@/components/live/clock-menu';
+import { QueueSheet } from '@/components/live/queue-sheet';
+import { SquadSheet } from '@/components/live/squad-sheet';
+import { Sheet } from '@/components/ui/sheet';
+import { renumbered } from '@/game/entry/open';
+import type { Game, Side } from '@/game/types';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { showSheet, type OpenSheet } from '@/store/live-slice';
+
+/** After a player is edited, the entry sheet comes back on the same player with its time and picks. */
+function backToEntry(
+  { playerId, draft }: Extract<OpenSheet, { kind: 'player' }>,
+  game: Game,
+): OpenSheet | null {
+  const player = game.players.find(({ id }) => id === playerId);
+  return player && draft.subject
+    ? { kind: 'entry', draft: renumbered(draft, draft.subject.shirt, player.number) }
+    : null;
+}
+
+/** Whichever sheet is open over the live screen. */
+export function LiveSheets({ game, team }: { game: Game; team: Side }): ReactElement {
+  const dispatch = useAppDispatch();
+  const sheet = useAppSelector(({ live }) => live.sheet);
+  const close = (): void => void dispatch(showSheet(null));
+
+  function content(): ReactElement | null {
+    switch (sheet?.kind) {
+      case 'entry':
+        return <EntrySheet key={sheet.draft.openedAt} game={game} draft={sheet.draft} />;
+      case 'clock':
+        return <ClockMenu game={game} onClose={close} />;
+      case 'whistle':
+        return <WhistleSheet game={game} period={sheet.period} onClose={close} />;
+      case 'queue':
+        return <QueueSheet game={game} team={team} onClose={close} />;
+      case 'squad':
+        return <SquadSheet game={game} team={sheet.team} onDone={close} />;
+      case 'player':
+        return (
+          <SquadSheet
+            game={game}
+            team={sheet.team}
+            playerId={sheet.playerId}
+            onDone={(after) => dispatch(showSheet(backToEntry(sheet, after)))}
+          />
+        );
+      default:
+        return null;
+    }
+  }
+
+  // A stray tap outside must not throw away typed names: those sheets close by their own buttons.
+  const typing = sheet?.kind === 'squad' || sheet?.kind === 'player';
+  return (
+    <Sheet onClose={close} onTapOutside={typing ? Keyboard.dismiss : close}>
+      {content()}
+    </Sheet>
+  );
+}

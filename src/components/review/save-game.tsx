@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { SummaryCard, SummaryHeader } from '@/components/review/summary-view';
+import { Button } from '@/components/ui/button';
+import { common } from '@/components/ui/common';
+import { Answers } from '@/components/ui/question';
+import { Screen } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
+import { TimeForm } from '@/components/ui/time-form';
+import { Caption, Complaint, Txt } from '@/components/ui/txt';
+import { tooEarly } from '@/game/clock';
+import { endOf, finished } from '@/game/finish';
+import { needingFix, replay } from '@/game/replay';
+import { summarise } from '@/game/summary';
+import { momentText } from '@/game/time';
+import type { Game, Moment } from '@/game/types';
+import { brokenText } from '@/game/wording';
+import { useAppDispatch } from '@/hooks/use-store';
+import { STORAGE_FULL, saveGame } from '@/store/library-actions';
+
+/** The last look before a game is locked. The game itself is untouched until Save, so Cancel loses nothing. */
+export function SaveGame({ game }: { game: Game }): ReactElement {
+  const dispatch = useAppDispatch();
+  const [endedAt] = useState(() => Date.now());
+  const [corrected, setCorrected] = useState<Moment | null>(null);
+  const [correcting, setCorrecting] = useState(false);
+  const [failed, setFailed] = useState(false);
+  const summary = summarise(finished(game, corrected, endedAt));
+  const broken = needingFix(replay(game));
+  const stopCorrecting = (): void => setCorrecting(false);
+
+  async function save(): Promise<void> {
+    const result = await dispatch(saveGame(endedAt, corrected));
+    if (result === 'saved') router.dismissTo('/');
+    else setFailed(result === 'failed');
+  }
+
+  const footer = (
+    <>
+      <Complaint>{failed ? `${STORAGE_FULL}. The game is still in progress.` : null}</Complaint>
+      <Txt centred>Saving locks the game. Only the report notes can be changed afterwards.</Txt>
+      <Answers
+        go="Save"
+        disabled={broken.length > 0}
+        onGo={save}
+        onCancel={() => router.dismissTo(`/live/${game.id}`)}
+      />
+    </>
+  );
+  return (
+    <>
+      <Screen
+        header={<SummaryHeader title="Save game" status="In progress" summary={summary} />}
+        footer={footer}
+        covered={correcting}
+      >
+        <ScrollView contentContainerStyle={common.page}>
+          {broken.length > 0 && (
+            <View style={[common.card, common.padded]}>
+              <Caption role="heading">Needs fixing</Caption>
+              <Txt>Edit or delete these in the log before saving.</Txt>
+              {broken.map((step) => (
+                <Complaint key={step.event.id}>{brokenText(game, step)}</Complaint>
+              ))}
+            </View>
+          )}
+          <View style={[common.card, common.padded, common.row]}>
+            <Txt kind="lead" style={common.grow}>{`Ended at ${momentText(game, summary.end)}`}</Txt>
+            <Button label="Correct" aria-label="Correct the end time" onPress={() => setCorrecting(true)} />
+          </View>
+          {summary.sections.map((section) => (
+            <SummaryCard key={section.title} section={section} summary={summary} />
+          ))}
+        </ScrollView>
+      </Screen>
+      <Sheet onClose={stopCorrecting}>
+        {correcting ? (
+          <TimeForm
+            title="End of the game"
+            hint="Events past this time move back to it."
+            initial={summary.end}
+            lastPeriod={endOf(game, endedAt).period}
+            faultOf={(moment) => tooEarly(game, moment)}
+            onCancel={stopCorrecting}
+            onSet={(moment) => {
+              setCorrected(moment);
+              stopCorrecting();
+            }}
+          />
+        ) : null}
+      </Sheet>
+    </>
+  );
+}

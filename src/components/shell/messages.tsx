@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toaster } from 'sonner-native';
+
+import { Txt } from '@/components/ui/txt';
+import { face, palette, space, typeSize } from '@/constants/tokens';
+import { useAppSelector } from '@/hooks/use-store';
+import { STORAGE_FULL } from '@/store/library-actions';
+
+/** Brief messages at the top, and a bar at the bottom for as long as storage is refusing writes. */
+export function Messages(): ReactElement {
+  const full = useAppSelector(({ library }) => library.storageFull);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      {full && (
+        <View role="alert" style={[styles.bar, { paddingBottom: bottom + space.sm }]}>
+          <Txt kind="strong" tone="surface" centred>
+            {STORAGE_FULL}
+          </Txt>
+        </View>
+      )}
+      <Toaster
+        theme="dark"
+        position="top-center"
+        toastOptions={{ titleStyle: styles.title, descriptionStyle: styles.detail }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: space.sm, backgroundColor: palette.red },
+  title: { fontFamily: face.strong, fontWeight: 'normal', fontSize: typeSize.lead, color: palette.surface },
+  detail: { fontFamily: face.text, fontSize: typeSize.body, color: palette.surface },
+});

@@ -1,0 +1,9 @@
+import { Vibration } from 'react-native';
+import { toast } from 'sonner-native';
+
+import type { Notice } from '@/store/store';
+
+export function notify({ title, detail, urgent }: Notice): void {
+  if (urgent) Vibration.vibrate(600);
+  toast(title, { description: detail, duration: urgent ? 8_000 : 4_000 });
+}

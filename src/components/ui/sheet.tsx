@@ -1,0 +1,114 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { common } from '@/components/ui/common';
+import { SheetHandle } from '@/components/ui/sheet-handle';
+import { Txt } from '@/components/ui/txt';
+import { corner, palette, space } from '@/constants/tokens';
+
+const SLIDE_MS = 180;
+
+/**
+ * The bottom sheet, open while it has children. It is drawn in its screen rather than in a native modal,
+ * so that messages show above it. While it slides away it keeps its last content and swallows taps.
+ */
+export function Sheet({
+  onClose,
+  onTapOutside,
+  children,
+}: {
+  onClose: () => void;
+  onTapOutside?: () => void;
+  children: ReactElement | null;
+}): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const [last, setLast] = useState(children);
+  if (children && children !== last) setLast(children);
+
+  return (
+    <Modal
+      isVisible={!!children}
+      coverScreen={false}
+      backdropOpacity={0.45}
+      animationInTiming={SLIDE_MS}
+      animationOutTiming={SLIDE_MS}
+      backdropTransitionInTiming={SLIDE_MS}
+      backdropTransitionOutTiming={SLIDE_MS}
+      useNativeDriver={Platform.OS !== 'web'}
+      onBackdropPress={onTapOutside ?? onClose}
+      onBackButtonPress={onClose}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={[styles.room, { paddingTop: top + space.sm }]}
+      >
+        <View
+          role="dialog"
+          aria-label="Sheet"
+          aria-modal
+          aria-hidden={!children}
+          {...{ inert: !children }}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: bottom }, !children && styles.closing]}
+        >
+          <SheetHandle onClose={onClose} />
+          {children ?? last}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** A sheet's content: a pinned top, a body that scrolls, and pinned buttons. */
+export function SheetPage({
+  title,
+  top,
+  footer,
+  children,
+}: {
+  title?: string;
+  top?: ReactNode;
+  footer: ReactNode;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <>
+      <View style={styles.top}>
+        {!!title && (
+          <Txt role="heading" kind="title">
+            {title}
+          </Txt>
+        )}
+        {top}
+      </View>
+      <ScrollView
+        style={styles.body}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </ScrollView>
+      <View style={[styles.footer, common.tight]}>{footer}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  room: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: palette.surface,
+    borderTopLeftRadius: corner.lg,
+    borderTopRightRadius: corner.lg,
+  },
+  closing: { pointerEvents: 'none' },
+  top: { paddingHorizontal: space.gutter },
+  body: { flexGrow: 0, flexShrink: 1 },
+  content: { paddingHorizontal: space.gutter, paddingVertical: space.sm, gap: space.sm },
+  footer: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.gutter },
+});

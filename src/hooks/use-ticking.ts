@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { tick } from '@/store/tick';
+
+// The clock and each real-time count turn over at different instants within a second.
+const TICK_MS = 200;
+
+/** Keeps the store's time moving while a game is in progress. */
+export function useTicking(): void {
+  const dispatch = useAppDispatch();
+  const playing = useAppSelector(({ library }) => library.currentId !== null);
+  useEffect(() => {
+    if (!playing) return;
+    dispatch(tick());
+    const timer = setInterval(() => dispatch(tick()), TICK_MS);
+    return () => clearInterval(timer);
+  }, [dispatch, playing]);
+}
