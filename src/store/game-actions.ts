@@ -20,7 +20,7 @@ import {
 import { stepText } from '@/game/wording';
 import { keep } from '@/store/library-actions';
 import { liveUpdated, showSheet } from '@/store/live-slice';
-import { selectLiveGame, selectUndo } from '@/store/selectors';
+import { selectChangeableGame, selectUndo } from '@/store/selectors';
 import type { Notice, Thunk } from '@/store/store';
 import { readTime } from '@/store/tick';
 
@@ -29,8 +29,8 @@ export const onLiveGame =
   (job: (game: Game, now: number) => Thunk | null): Thunk =>
   (dispatch, getState) => {
     const now = dispatch(readTime());
-    const game = selectLiveGame(getState());
-    const next = game && !getState().library.saving && job(game, now);
+    const game = selectChangeableGame(getState());
+    const next = game && job(game, now);
     if (next) dispatch(next);
   };
 

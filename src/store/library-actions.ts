@@ -6,7 +6,7 @@ import { gameFrom, type Setup } from '@/game/setup';
 import type { Game, Moment } from '@/game/types';
 import { library } from '@/store/library-slice';
 import { liveUpdated } from '@/store/live-slice';
-import { selectLiveGame } from '@/store/selectors';
+import { selectChangeableGame } from '@/store/selectors';
 import type { Thunk } from '@/store/store';
 
 export const STORAGE_FULL = 'Could not save — free space';
@@ -31,6 +31,12 @@ const makeCurrent =
     if (getState().library.currentId === id) return;
     archive.setCurrent(id);
     dispatch(library.currentChanged(id));
+  };
+
+const leave =
+  (id: string): Thunk =>
+  (dispatch, getState) => {
+    if (getState().library.currentId === id) dispatch(makeCurrent(null));
   };
 
 export const launch =
@@ -75,26 +81,27 @@ export const openGame =
 
 export const deleteGame =
   (id: string): Thunk =>
-  (dispatch, getState, { archive }) => {
+  (dispatch, _, { archive }) => {
     archive.remove(id);
-    if (getState().library.currentId === id) dispatch(makeCurrent(null));
+    dispatch(leave(id));
     dispatch(library.gameDeleted(id));
   };
 
 /** Locks the current game as it stood at `endedAt`, the phone's time when the user chose End game. */
 export const saveGame =
   (endedAt: number, corrected: Moment | null): Thunk<Promise<'saved' | 'failed' | 'refused'>> =>
-  async (dispatch, getState, { archive }) => {
-    const game = selectLiveGame(getState());
-    if (!game || getState().library.saving || needingFix(replay(game)).length > 0) return 'refused';
-    const saved = finished(game, corrected, endedAt);
-    dispatch(library.savingChanged(true));
+  async (dispatch, getState, { archive, now }) => {
+    const game = selectChangeableGame(getState());
+    if (!game || needingFix(replay(game)).length > 0) return 'refused';
+    // `endedAt` lies in the future if the phone's time has been set back since.
+    const saved = finished(game, corrected, Math.min(endedAt, now()));
+    dispatch(library.saveStarted(game.id));
     const landed = await archive.lock(saved);
     if (landed) {
       dispatch(library.gameChanged(saved));
-      dispatch(makeCurrent(null));
+      dispatch(leave(game.id));
     }
-    dispatch(library.savingChanged(false));
+    dispatch(library.saveEnded(game.id));
     return landed ? 'saved' : 'failed';
   };
 

@@ -10,8 +10,8 @@ type LibraryState = {
   games: Record<string, Game>;
   /** The game in progress that was opened last. */
   currentId: string | null;
-  /** Save is being written, and the game must not change meanwhile. */
-  saving: boolean;
+  /** The games whose Save is being written. The user cannot change them meanwhile. */
+  savingIds: string[];
   storageFull: boolean;
 };
 
@@ -20,7 +20,7 @@ const initialState: LibraryState = {
   listings: {},
   games: {},
   currentId: null,
-  saving: false,
+  savingIds: [],
   storageFull: false,
 };
 
@@ -62,8 +62,11 @@ export const librarySlice = createSlice({
     currentChanged(state, { payload }: PayloadAction<string | null>) {
       state.currentId = payload;
     },
-    savingChanged(state, { payload }: PayloadAction<boolean>) {
-      state.saving = payload;
+    saveStarted(state, { payload: id }: PayloadAction<string>) {
+      state.savingIds.push(id);
+    },
+    saveEnded(state, { payload }: PayloadAction<string>) {
+      state.savingIds = state.savingIds.filter((id) => id !== payload);
     },
     storageChanged(state, { payload }: PayloadAction<boolean>) {
       state.storageFull = payload;

@@ -20,11 +20,11 @@ type LiveState = {
   now: number;
   sheet: OpenSheet | null;
   lastAction: LastAction | null;
-  /** The bins and cases that are due and have been announced, by event id. */
-  announced: number[];
+  /** The bins and cases that are due and have been announced, as event ids by game. */
+  announced: Record<string, number[]>;
 };
 
-const initialState: LiveState = { now: 0, sheet: null, lastAction: null, announced: [] };
+const initialState: LiveState = { now: 0, sheet: null, lastAction: null, announced: {} };
 
 export const liveSlice = createSlice({
   name: 'live',
@@ -33,7 +33,7 @@ export const liveSlice = createSlice({
     updated: (state, { payload }: PayloadAction<Partial<LiveState>>) => ({ ...state, ...payload }),
   },
   extraReducers: (builder) =>
-    builder.addCase(library.currentChanged, ({ now }) => ({ ...initialState, now })),
+    builder.addCase(library.currentChanged, ({ now, announced }) => ({ ...initialState, now, announced })),
 });
 
 export const liveUpdated = liveSlice.actions.updated;

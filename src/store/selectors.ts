@@ -11,6 +11,12 @@ export function selectLiveGame({ library }: RootState): Game | undefined {
   return library.currentId === null ? undefined : library.games[library.currentId];
 }
 
+/** The current game, unless it is being saved. */
+export function selectChangeableGame(state: RootState): Game | undefined {
+  const game = selectLiveGame(state);
+  return game && !state.library.savingIds.includes(game.id) ? game : undefined;
+}
+
 const BEFORE_KICK_OFF: Present = {
   now: 0,
   moment: { period: 1, gameTimeSeconds: 0 },

@@ -18,7 +18,7 @@ export const readTime = (): Thunk<number> => (dispatch, getState, services) => {
   const jump = Math.round(epoch - services.epoch);
   services.epoch = epoch;
   const { library, live } = getState();
-  if (jump < -JITTER_MS && !library.saving) {
+  if (jump < -JITTER_MS) {
     for (const game of Object.values(library.games)) {
       if (game.status === 'inProgress') dispatch(keep(followPhoneTime(game, jump)));
     }
@@ -38,12 +38,12 @@ export const tick =
     dispatch(readTime());
     const state = getState();
     const game = selectLiveGame(state);
-    const due = game ? dueAlerts(replay(game), selectPresent(state)) : [];
+    if (!game) return;
+    const due = dueAlerts(replay(game), selectPresent(state));
     const { announced } = state.live;
-    const [first, ...others] = due
-      .filter(({ eventId }) => !announced.includes(eventId))
-      .map(({ text }) => text);
-    if (first) notify({ title: [first, ...others].join('\n'), urgent: true });
-    if (first || due.length !== announced.length)
-      dispatch(liveUpdated({ announced: due.map(({ eventId }) => eventId) }));
+    const told = announced[game.id] ?? [];
+    const fresh = due.filter(({ eventId }) => !told.includes(eventId));
+    if (fresh.length > 0) notify({ title: fresh.map(({ text }) => text).join('\n'), urgent: true });
+    if (fresh.length > 0 || due.length !== told.length)
+      dispatch(liveUpdated({ announced: { ...announced, [game.id]: due.map(({ eventId }) => eventId) } }));
   };

@@ -20,10 +20,11 @@ export type Contents = { listings: Listing[]; games: Game[]; currentId: string |
 export type Archive = {
   /** Reads the index, and sets it right against the stored keys and the games in progress. */
   load: () => Promise<Contents>;
-  read: (id: string) => Promise<Game | Unopenable>;
+  /** A game that is deleted while it is being read is `missing`. */
+  read: (id: string) => Promise<Game | Unopenable | 'missing'>;
   /** Throws rather than change a saved game beyond its notes, or overwrite a record that it has not read. */
   put: (game: Game) => void;
-  /** Writes a saved game once. If that fails, the game stays in progress. */
+  /** Writes a saved game once. If that fails, the game stays in progress, unless deleted meanwhile. */
   lock: (saved: Game) => Promise<boolean>;
   remove: (id: string) => void;
   setCurrent: (id: string | null) => void;
@@ -46,8 +47,10 @@ export function createArchive(storage: KeyValue, onFull: (full: boolean) => void
     writeIndex();
   }
 
-  async function read(id: string): Promise<Game | Unopenable> {
+  async function read(id: string): Promise<Game | Unopenable | 'missing'> {
+    const listed = index.has(id);
     const stored = await storage.get(GAME_PREFIX + id).catch(() => null);
+    if (listed && !index.has(id)) return 'missing';
     // What is in memory may be ahead of what has been written.
     const game = known.get(id) ?? decodeGame(stored, id);
     if (typeof game !== 'string') known.set(id, game);
@@ -68,6 +71,13 @@ export function createArchive(storage: KeyValue, onFull: (full: boolean) => void
     known.set(game.id, game);
     writer.write(GAME_PREFIX + game.id, () => encodeGame(game));
     list(listingOf(game));
+  }
+
+  function remove(id: string): void {
+    known.delete(id);
+    index.delete(id);
+    writer.write(GAME_PREFIX + id, () => null);
+    writeIndex();
   }
 
   return {
@@ -93,23 +103,23 @@ export function createArchive(storage: KeyValue, onFull: (full: boolean) => void
     put,
     async lock(saved) {
       refuseIfLocked(saved);
-      const before = known.get(saved.id);
       const landed = await writer.writeOnce(GAME_PREFIX + saved.id, encodeGame(saved));
+      const inProgress = known.get(saved.id);
+      if (!inProgress) {
+        // Deleted meanwhile, and this write has overtaken the removal.
+        remove(saved.id);
+        return false;
+      }
       if (landed) {
         known.set(saved.id, saved);
         list(listingOf(saved));
-      } else if (before) {
+      } else {
         // A failed write may still have reached a cache, so the game in progress is written over it.
-        put(before);
+        put(inProgress);
       }
       return landed;
     },
-    remove(id) {
-      known.delete(id);
-      index.delete(id);
-      writer.write(GAME_PREFIX + id, () => null);
-      writeIndex();
-    },
+    remove,
     setCurrent: (id) => writer.write(CURRENT_KEY, () => id),
     settled: writer.settled,
   };

@@ -4,6 +4,7 @@ import { replay } from '@/game/replay';
 import { KICK_TYPES, SCORE_TYPES } from '@/game/scoring';
 import { STATUS_LIST } from '@/game/statuses';
 import { HALF_LENGTHS, PERIODS, ROLES, SIDES, type Game, type Score } from '@/game/types';
+import { fromTable, toTable } from '@/store/storage/table';
 
 const VERSION = 1;
 
@@ -29,7 +30,7 @@ export function listingOf(game: Game): Listing {
 type Check = (value: unknown) => boolean;
 
 const text: Check = (value) => typeof value === 'string';
-const number: Check = (value) => typeof value === 'number';
+const number: Check = Number.isFinite;
 const day: Check = (value) => typeof value === 'string' && isDay(value);
 const oneOf =
   (allowed: readonly unknown[]): Check =>
@@ -108,13 +109,16 @@ function parsed(stored: string | null): Record<string, unknown> {
 }
 
 export function encodeGame(game: Game): string {
-  return JSON.stringify({ version: VERSION, game });
+  const packed = { ...game, players: toTable(game.players), events: toTable(game.events) };
+  return JSON.stringify({ version: VERSION, game: packed });
 }
 
 export function decodeGame(stored: string | null, id: string): Game | Unopenable {
-  const { version, game } = parsed(stored);
+  const { version, game: found } = parsed(stored);
   if (typeof version === 'number' && version > VERSION) return 'newer';
-  return version === VERSION && isGame(game) && (game as Game).id === id ? (game as Game) : 'unreadable';
+  const packed = Object(found);
+  const game = { ...packed, players: fromTable(packed.players), events: fromTable(packed.events) };
+  return version === VERSION && isGame(game) && game.id === id ? game : 'unreadable';
 }
 
 export function encodeIndex(listings: Listing[]): string {

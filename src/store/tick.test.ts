@@ -1,0 +1,210 @@
+import { execFileSync } from 'node:child_process';
+
+import { endOf } from '@/game/finish';
+import { elapsedMs } from '@/game/time';
+import { careSeconds, openCases } from '@/game/timers';
+import { addTime, setReading, startOrPause } from '@/store/game-actions';
+import { saveGame } from '@/store/library-actions';
+import { Sideline } from '~/scripts/sideline';
+import { libraryOf, opened, record, relaunched, save, scoreTry, settle } from '~/tests/support/storage-play';
+
+const HOUR = 3_600_000;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+/** Ten minutes in, with the clock running and a blood case two minutes old. */
+function underWay(app = new Sideline()): Sideline {
+  app.newGame().store.dispatch(startOrPause());
+  app.wait(480);
+  record(app, 'home', 'B', { playerOffId: 4, playerOnId: 19 });
+  app.wait(120);
+  return app;
+}
+
+function readings({ game, match, now }: Sideline) {
+  return {
+    clock: elapsedMs(game.clock, now) / 1000,
+    stopwatch: elapsedMs(game.stopwatch, now) / 1000,
+    cases: openCases(match).map(({ care }) => careSeconds(care, now)),
+  };
+}
+
+const after = (seconds: number) => ({
+  clock: 600 + seconds,
+  stopwatch: 120 + seconds,
+  cases: [120 + seconds],
+});
+
+test('a tick writes nothing and leaves the game as it is', async () => {
+  const app = underWay();
+  await settle();
+  const before = libraryOf(app);
+  const set = jest.spyOn(app.storage, 'set');
+  for (let ticks = 0; ticks < 5_000; ticks++) app.wait(0.2);
+  await settle();
+  expect(set).not.toHaveBeenCalled();
+  expect(libraryOf(app)).toBe(before);
+});
+
+describe('the phone’s time set back', () => {
+  test.each([5_000, HOUR, 400 * 24 * HOUR])(
+    'by %i ms disturbs no timer, then or after a relaunch',
+    async (ms) => {
+      const app = underWay();
+      app.now -= ms;
+      app.wait(10);
+      expect(readings(app)).toEqual(after(10));
+      expect(readings(await relaunched(app, app.now + 20_000))).toEqual(after(30));
+    },
+  );
+
+  test('is followed by every game in progress', async () => {
+    const app = underWay().newGame();
+    app.now -= HOUR;
+    app.wait(10);
+    await opened(app, 'g1');
+    expect(readings(app)).toEqual(after(10));
+  });
+
+  test('with the sheet open, a case still counts from when the sheet opened', () => {
+    const app = underWay();
+    app.open(
+      { from: 'change', team: 'away' },
+      { action: 'HIA' },
+      { team: 'away', role: 'playerOffId', shirt: 7 },
+    );
+    app.now -= HOUR;
+    app.wait(10);
+    app.pick({ team: 'away', role: 'playerOnId', shirt: 20 });
+    app.confirm();
+    expect(readings(app).cases).toEqual([130, 10]);
+  });
+
+  test('while a Save is written and fails, the game runs on undisturbed', async () => {
+    const app = underWay();
+    app.storage.full = true;
+    const saving = save(app);
+    app.now -= HOUR;
+    app.wait(1);
+    expect(await saving).toBe('failed');
+    app.wait(9);
+    expect(readings(app)).toEqual(after(10));
+  });
+
+  test('between End game and Save adds nothing to the game', async () => {
+    const app = underWay();
+    const endedAt = app.now;
+    app.now -= HOUR;
+    app.wait(0);
+    await app.store.dispatch(saveGame(endedAt, null));
+    expect(endOf((await opened(app, 'g1'))!, 0).gameTimeSeconds).toBe(600);
+  });
+
+  test('while the app is closed, the timers go on from the last thing recorded', async () => {
+    const app = underWay();
+    scoreTry(app);
+    const later = await relaunched(app, app.now - HOUR);
+    later.wait(10);
+    expect(readings(later)).toEqual(after(10));
+    expect(readings(await relaunched(later))).toEqual(after(10));
+  });
+});
+
+describe('the phone’s time moving on', () => {
+  test('while it sleeps or the app is closed counts as time passed', async () => {
+    const app = underWay();
+    app.now += 30_000;
+    app.wait(0);
+    expect(readings(app)).toEqual(after(30));
+    expect(readings(await relaunched(app, app.now + 30_000))).toEqual(after(60));
+  });
+
+  test('by an hour leaves the log alone, and the clock can be set right', () => {
+    const app = underWay();
+    const { events } = app.game;
+    app.now += HOUR;
+    app.store.dispatch(setReading(600));
+    app.wait(10);
+    expect(readings(app).clock).toBe(610);
+    expect(app.game.events).toBe(events);
+  });
+});
+
+test.each([
+  ['Pacific/Auckland', '09:00', 'America/Los_Angeles', [9, 12, 12]],
+  ['America/Los_Angeles', '21:00', 'Pacific/Auckland', [21, 18, 18]],
+])(
+  'a game made in %s at %s has that day’s date, and keeps it and its clock in %s',
+  (from, time, to, hours) => {
+    const script = ['--import', 'tsx', 'tests/support/storage-zones.ts', from, `2027-01-09T${time}`, to];
+    expect(JSON.parse(execFileSync(process.execPath, script, { encoding: 'utf8' }))).toEqual(
+      [60, 120, 120].map((clock, index) => ({ clock, hour: hours[index], date: 'Sat 9 Jan 2027' })),
+    );
+  },
+);
+
+describe('alerts', () => {
+  const urgent = (title: string) => ({ title, urgent: true });
+
+  function binned(): Sideline {
+    const app = new Sideline().newGame();
+    app.store.dispatch(startOrPause());
+    record(app, 'away', 'YC', { playerOffId: 6 });
+    return app;
+  }
+
+  test('a bin is announced once, at 0:00, by team and number', () => {
+    const app = binned();
+    app.wait(599);
+    expect(app.notices).toEqual([]);
+    for (let ticks = 0; ticks < 50; ticks++) app.wait(1);
+    scoreTry(app);
+    app.wait(1);
+    expect(app.notices).toEqual([urgent('Valley 6: sin bin over')]);
+  });
+
+  test('a case is announced once at its limit, with the clock stopped', () => {
+    const app = new Sideline().newGame();
+    record(app, 'home', 'HIA', { playerOffId: 7, playerOnId: 20 });
+    app.wait(719);
+    expect(app.notices).toEqual([]);
+    app.wait(1);
+    app.wait(600);
+    expect(app.notices).toEqual([urgent('Harbour 7: head injury assessment has reached 12:00')]);
+  });
+
+  test('bins that end together share an alert, and a later one has its own', () => {
+    const app = binned();
+    record(app, 'home', 'YC', { playerOffId: 2 });
+    app.wait(60);
+    record(app, 'home', 'YC', { playerOffId: 3 });
+    app.wait(540);
+    app.wait(60);
+    expect(app.notices).toEqual([
+      urgent('Valley 6: sin bin over\nHarbour 2: sin bin over'),
+      urgent('Harbour 3: sin bin over'),
+    ]);
+  });
+
+  test('a bin given more time by winding the clock back is announced when it really ends', () => {
+    const app = binned();
+    app.wait(600);
+    app.store.dispatch(addTime(-60));
+    app.wait(59);
+    expect(app.notices).toHaveLength(1);
+    app.wait(1);
+    expect(app.notices).toHaveLength(2);
+  });
+
+  test('looking at another game does not repeat an alert, nor hide that game’s own', async () => {
+    const app = binned();
+    app.wait(600);
+    app.newGame({ teams: { home: 'Moor', away: 'Quay' } }).store.dispatch(startOrPause());
+    record(app, 'away', 'YC', { playerOffId: 6 });
+    app.wait(600);
+    await opened(app, 'g1');
+    app.wait(1);
+    expect(app.notices).toEqual([urgent('Valley 6: sin bin over'), urgent('Quay 6: sin bin over')]);
+  });
+});
