@@ -22,16 +22,17 @@ h1 bdi:last-child { text-align: left; }
 h1 b { padding: 0 16pt; font-size: 28pt; white-space: nowrap; }
 section { margin-top: 16pt; }
 section.short, tr { break-inside: avoid; page-break-inside: avoid; }
-h2, .note, thead { break-after: avoid; page-break-after: avoid; }
+h2, thead, tbody tr:nth-child(-n + 2):not(:last-child) { break-after: avoid; page-break-after: avoid; }
 h2 { margin-bottom: 2pt; font-size: 11.5pt; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 2.5pt 8pt 2.5pt 0; text-align: left; vertical-align: top; }
 th { border-bottom: 0.75pt solid ${palette.ink}; font-size: 8pt; font-weight: 600; }
 td { border-bottom: 0.5pt solid ${palette.outline}; }
-th.time { width: 16%; }
-th.code { width: 8%; }
-th.who { width: 32%; }
-th.value { width: 18%; }
+thead td { padding: 0; border: 0; }
+col.time { width: 15%; }
+col.code { width: 7.5%; }
+col.who { width: 33%; }
+col.value { width: 17%; }
 td.code, td.value { font-weight: 600; }
 .value { padding-right: 0; text-align: right; }
 .notes { white-space: pre-wrap; }
