@@ -4,14 +4,25 @@ const globals = require('globals');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
 const NATIVE = ['react', 'react-*', '@react-native*/**', 'expo', 'expo-*', '@expo*/**', 'sonner-native'];
-const WHOLE_PACKAGES = ['date-fns', '@expo/vector-icons', '@expo-google-fonts/barlow-condensed', '@expo-google-fonts/work-sans'];
+const WHOLE_PACKAGES = [
+  'date-fns',
+  '@expo/vector-icons',
+  '@expo-google-fonts/barlow-condensed',
+  '@expo-google-fonts/work-sans',
+];
 const LAYERS = ['app', 'components', 'hooks', 'report', 'store', 'game', 'constants'];
 const PACKAGES_BARRED = { store: NATIVE, game: [...NATIVE, '@reduxjs/*'] };
 
 /** A layer imports only from those after it in the list. */
 const layers = LAYERS.map((layer, index) => {
-  const group = [...LAYERS.slice(0, index).map((above) => `@/${above}/**`), ...(PACKAGES_BARRED[layer] ?? [])];
-  const paths = WHOLE_PACKAGES.map((name) => ({ name, message: 'Import by subpath: the root bundles everything.' }));
+  const group = [
+    ...LAYERS.slice(0, index).map((above) => `@/${above}/**`),
+    ...(PACKAGES_BARRED[layer] ?? []),
+  ];
+  const paths = WHOLE_PACKAGES.map((name) => ({
+    name,
+    message: 'Import by subpath: the root bundles everything.',
+  }));
   return {
     files: [`src/${layer}/**`],
     ignores: [...TESTS, 'src/store/storage/device.ts'],
@@ -29,10 +40,16 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: TESTS,
     rules: {
-      'no-restricted-globals': ['error', ...['crypto', 'Intl', 'structuredClone'].map((name) => ({ name, message: notOnPhones }))],
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'Intl', 'structuredClone'].map((name) => ({ name, message: notOnPhones })),
+      ],
       'no-restricted-properties': [
         'error',
-        ...['toSorted', 'toReversed', 'toSpliced', 'groupBy'].map((property) => ({ property, message: notOnPhones })),
+        ...['toSorted', 'toReversed', 'toSpliced', 'groupBy'].map((property) => ({
+          property,
+          message: notOnPhones,
+        })),
       ],
     },
   },
@@ -42,10 +59,17 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
-        { selector: 'MemberExpression[object.name="Date"][property.name="now"]', message: 'Take `now` as an argument.' },
+        {
+          selector: 'MemberExpression[object.name="Date"][property.name="now"]',
+          message: 'Take `now` as an argument.',
+        },
       ],
     },
   },
-  { files: TESTS, languageOptions: { globals: globals.jest }, rules: { 'import/no-unresolved': ['error', { ignore: ['^[@~]/'] }] } },
+  {
+    files: TESTS,
+    languageOptions: { globals: globals.jest },
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^[@~]/'] }] },
+  },
   { files: ['*.js', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
 ]);

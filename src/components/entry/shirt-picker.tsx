@@ -53,7 +53,7 @@ export function ShirtPicker({
 }): ReactElement {
   const { role, team, question, choices, replacedEarlier, selected, none, other, typed } = picker;
   const room = useWindowDimensions().width - 2 * space.gutter + space.xs;
-  const width = Math.floor(room / Math.floor(room / (TOUCH + space.xs + space.hair / 2))) - space.xs;
+  const width = Math.floor(room / Math.floor(room / (TOUCH + space.xs))) - space.xs;
 
   const shirts = (list: ShirtChoice[], outlined: boolean): ReactElement[] =>
     list.map(({ shirt, name }) => (

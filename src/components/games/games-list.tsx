@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -18,7 +18,9 @@ import type { Listing } from '@/store/storage/format';
 /** The home screen: every game, newest first. */
 export function GamesList(): ReactElement {
   const dispatch = useAppDispatch();
-  const listings = useAppSelector(selectListings);
+  // Beneath a live game, the list need not redraw at every score.
+  const focused = useIsFocused();
+  const listings = useAppSelector(selectListings, (a, b) => a === b || !focused);
   const failed = useAppSelector(({ library }) => library.phase === 'failed');
   const [doomed, setDoomed] = useState<Listing | null>(null);
   const spare = (): void => setDoomed(null);

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { EntrySheet } from '@/components/entry/entry-sheet';
 import { ClockMenu, WhistleSheet } from '@/components/live/clock-menu';
 import { QueueSheet } from '@/components/live/queue-sheet';
 import { SquadSheet } from '@/components/live/squad-sheet';
+import { notify } from '@/components/shell/notify';
 import { Sheet } from '@/components/ui/sheet';
 import { renumbered } from '@/game/entry/open';
 import type { Game, Side } from '@/game/types';
@@ -26,6 +26,7 @@ function backToEntry(
 export function LiveSheets({ game, team }: { game: Game; team: Side }): ReactElement {
   const dispatch = useAppDispatch();
   const sheet = useAppSelector(({ live }) => live.sheet);
+  const [unsaved, setUnsaved] = useState(false);
   const close = (): void => void dispatch(showSheet(null));
 
   function content(): ReactElement | null {
@@ -39,10 +40,11 @@ export function LiveSheets({ game, team }: { game: Game; team: Side }): ReactEle
       case 'queue':
         return <QueueSheet game={game} team={team} onClose={close} />;
       case 'squad':
-        return <SquadSheet game={game} team={sheet.team} onDone={close} />;
+        return <SquadSheet onUnsaved={setUnsaved} game={game} team={sheet.team} onDone={close} />;
       case 'player':
         return (
           <SquadSheet
+            onUnsaved={setUnsaved}
             game={game}
             team={sheet.team}
             playerId={sheet.playerId}
@@ -54,11 +56,7 @@ export function LiveSheets({ game, team }: { game: Game; team: Side }): ReactEle
     }
   }
 
-  // A stray tap outside must not throw away typed names: those sheets close by their own buttons.
-  const typing = sheet?.kind === 'squad' || sheet?.kind === 'player';
-  return (
-    <Sheet onClose={close} onTapOutside={typing ? Keyboard.dismiss : close}>
-      {content()}
-    </Sheet>
-  );
+  // A stray tap outside, or one Back too many, must not throw away typed names.
+  const dismiss = (): void => (unsaved ? notify({ title: 'Save or cancel your changes first' }) : close());
+  return <Sheet onClose={dismiss}>{content()}</Sheet>;
 }

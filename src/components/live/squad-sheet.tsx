@@ -16,18 +16,27 @@ export function SquadSheet({
   game,
   team,
   playerId,
+  onUnsaved,
   onDone,
 }: {
   game: Game;
   team: Side;
   playerId?: number;
+  onUnsaved: (unsaved: boolean) => void;
   onDone: (game: Game) => void;
 }): ReactElement {
   const dispatch = useAppDispatch();
   const [rows, setRows] = useState(() => rowsOf(game, team));
   const [breaks, setBreaks] = useState<string[]>([]);
   const errors = squadErrors(rows);
-  const change: ChangeRows = (_, changed) => setRows(changed);
+  const change: ChangeRows = (_, changed) => {
+    setRows(changed);
+    onUnsaved(true);
+  };
+  const finish = (result: Game): void => {
+    onUnsaved(false);
+    onDone(result);
+  };
   const isRemovable = ({ id }: SquadRow): boolean => id === undefined || canRemove(game, id);
 
   function save(warned: boolean): void {
@@ -35,7 +44,7 @@ export function SquadSheet({
     const broken = warned ? [] : newlyBroken(game, changed);
     if (broken.length > 0) return setBreaks(broken.map((step) => brokenText(changed, step)));
     dispatch(changeSquad(team, rows));
-    onDone(changed);
+    finish(changed);
   }
 
   if (breaks.length > 0)
@@ -45,7 +54,7 @@ export function SquadSheet({
   const footer = (
     <>
       {playerId === undefined && errors.size > 0 && <Complaint>Correct the rows marked in red</Complaint>}
-      <Answers go="Save" disabled={errors.size > 0} onGo={() => save(false)} onCancel={() => onDone(game)} />
+      <Answers go="Save" disabled={errors.size > 0} onGo={() => save(false)} onCancel={() => finish(game)} />
     </>
   );
   return (

@@ -5,13 +5,15 @@ import { Toaster } from 'sonner-native';
 
 import { Txt } from '@/components/ui/txt';
 import { face, palette, space, typeSize } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppSelector } from '@/hooks/use-store';
 import { STORAGE_FULL } from '@/store/library-actions';
 
 /** Brief messages at the top, and a bar at the bottom for as long as storage is refusing writes. */
 export function Messages(): ReactElement {
   const full = useAppSelector(({ library }) => library.storageFull);
-  const { bottom } = useSafeAreaInsets();
+  useAnnouncement(full ? STORAGE_FULL : null);
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <>
       {full && (
@@ -22,9 +24,11 @@ export function Messages(): ReactElement {
         </View>
       )}
       <Toaster
+        fullWindowOverlay={false}
         theme="dark"
         position="top-center"
-        toastOptions={{ titleStyle: styles.title, descriptionStyle: styles.detail }}
+        offset={top + space.hair}
+        toastOptions={{ style: styles.toast, titleStyle: styles.title, descriptionStyle: styles.detail }}
       />
     </>
   );
@@ -32,6 +36,8 @@ export function Messages(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { padding: space.sm, backgroundColor: palette.red },
+  // Shallow enough to leave the clock in view.
+  toast: { paddingVertical: space.gutter },
   title: { fontFamily: face.strong, fontWeight: 'normal', fontSize: typeSize.lead, color: palette.surface },
   detail: { fontFamily: face.text, fontSize: typeSize.body, color: palette.surface },
 });

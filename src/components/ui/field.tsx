@@ -22,7 +22,7 @@ export function Input({ label, invalid, digits, style, ...rest }: InputProps): R
       autoCorrect={false}
       autoCapitalize="words"
       inputMode={digits ? 'numeric' : 'text'}
-      selectTextOnFocus={digits}
+      selectTextOnFocus={digits && !rest.autoFocus}
       style={[common.outlined, styles.input, invalid && styles.invalid, style]}
       {...rest}
     />
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     fontSize: typeSize.lead,
     color: palette.ink,
   },
-  invalid: { borderColor: palette.red, borderWidth: 2 },
+  // A thicker border would lay the field out again, and Android then selects what is being typed.
+  invalid: { borderColor: palette.red, boxShadow: `0 0 0 1px ${palette.red}` },
 });

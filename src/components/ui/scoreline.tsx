@@ -32,7 +32,7 @@ export function Scoreline({
   children?: ReactNode;
 }): ReactElement {
   const longest = Math.max(breadth(teams.homeTeam), breadth(teams.awayTeam));
-  const room = small ? 10 : 6;
+  const room = children ? 6 : 10;
   const above = longest > room + 3;
   const kind = kindFor(longest, room);
 

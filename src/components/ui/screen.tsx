@@ -25,6 +25,7 @@ export function Screen({
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View
+      collapsable={false}
       role="main"
       aria-hidden={covered}
       {...{ inert: covered }}

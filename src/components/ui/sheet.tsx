@@ -16,11 +16,9 @@ const SLIDE_MS = 180;
  */
 export function Sheet({
   onClose,
-  onTapOutside,
   children,
 }: {
   onClose: () => void;
-  onTapOutside?: () => void;
   children: ReactElement | null;
 }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
@@ -31,13 +29,14 @@ export function Sheet({
     <Modal
       isVisible={!!children}
       coverScreen={false}
+      accessibilityViewIsModal
       backdropOpacity={0.45}
       animationInTiming={SLIDE_MS}
       animationOutTiming={SLIDE_MS}
       backdropTransitionInTiming={SLIDE_MS}
       backdropTransitionOutTiming={SLIDE_MS}
       useNativeDriver={Platform.OS !== 'web'}
-      onBackdropPress={onTapOutside ?? onClose}
+      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       style={styles.modal}
     >
@@ -47,6 +46,7 @@ export function Sheet({
         style={[styles.room, { paddingTop: top + space.sm }]}
       >
         <View
+          collapsable={false}
           role="dialog"
           aria-label="Sheet"
           aria-modal

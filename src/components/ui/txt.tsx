@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { face, palette, space, typeSize, type Tone } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 export type TextKind = keyof typeof kinds;
 
@@ -27,6 +28,7 @@ export function Caption({ children, ...rest }: TextProps & { centred?: boolean }
 
 /** Why something cannot be done, beside its cause. */
 export function Complaint({ children }: { children: string | null | undefined }): ReactElement | null {
+  useAnnouncement(children);
   if (!children) return null;
   return (
     <Txt tone="red" role="alert">
