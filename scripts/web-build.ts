@@ -6,7 +6,10 @@ import serve from 'serve-handler';
 /** Serves an exported web build on this machine only. Every route is the one page. */
 export function serveBuild(folder: string, port: number): Server {
   const rewrites = [{ source: '**', destination: '/index.html' }];
-  return createServer((request, response) => serve(request, response, { public: folder, rewrites })).listen(port, '127.0.0.1');
+  return createServer((request, response) => serve(request, response, { public: folder, rewrites })).listen(
+    port,
+    '127.0.0.1',
+  );
 }
 
 /** How to start the browser: `CHROMIUM` if it is set, or the chromium on PATH. */

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, LogBox, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,9 @@ import { common } from '@/components/ui/common';
 import { SheetHandle } from '@/components/ui/sheet-handle';
 import { Txt } from '@/components/ui/txt';
 import { corner, palette, space } from '@/constants/tokens';
+
+// react-native-modal raises this in development, where the warning would sit over Confirm.
+LogBox.ignoreLogs(['InteractionManager has been deprecated']);
 
 const SLIDE_MS = 180;
 
