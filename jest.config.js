@@ -8,9 +8,12 @@ function phone(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.tsx$'],
     moduleNameMapper: alias,
     setupFilesAfterEnv: ['<rootDir>/tests/support/phone-setup.ts'],
-    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', { caller }] },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    // The first match wins, so libraries keep the preset's transform and are not compiled.
+    transform: { '^(?!.*node_modules).*src.*\\.tsx?$': ['babel-jest', { caller }], ...preset.transform },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|react-redux|immer|sonner-native))',
       '/node_modules/@react-native/babel-preset/',
@@ -19,7 +22,8 @@ function phone(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also waits for React Native to be transformed.
+  testTimeout: 180_000,
   projects: [
     { displayName: 'rules', testMatch: ['<rootDir>/{src,tests}/**/*.test.ts'], moduleNameMapper: alias },
     phone('ios'),

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { field, group, launch, nameOf, names, tap, text, type } from './support/phone-driver';
+import { record, saveGame, score, setClock, startGame, storedIds } from './support/phone-match';
+
+const CARD = 'Bath 7–0 Sale, Sat 15 Mar 2025, Saved';
+
+function expectReadOnlyButForNotes() {
+  expect(score()).toEqual(['Bath 7', 'Sale 0']);
+  expect(names()).toEqual(['Back', 'Share', 'Email PDF']);
+  expect(screen.getAllByDisplayValue(/.*/).map(nameOf)).toEqual(['Report notes']);
+}
+
+beforeEach(async () => {
+  await startGame();
+  await setClock(12);
+  await record('Try', 'Bath 10');
+  await record('Conversion', 'Bath 10');
+  await saveGame();
+});
+
+test('check 11: a saved game shows its scorers, and only its notes can change', async () => {
+  await tap(CARD);
+  await type('Report notes', 'Wet ball');
+  expectReadOnlyButForNotes();
+  const scorers = group('Scorers · Bath');
+  for (const words of ['10', '1 try at 12:00; 1 conversion at 12:00', '7']) {
+    expect(scorers.getByText(words)).toBeVisible();
+  }
+
+  await launch();
+  await tap(CARD);
+  expect(field('Report notes')).toHaveDisplayValue('Wet ball');
+});
+
+test.each(['live', 'save'])('a link to its %s screen opens the review instead', async (route) => {
+  await launch(`/${route}/${storedIds()[0]}`);
+  expect(text('Review')).toBeVisible();
+  expectReadOnlyButForNotes();
+  await tap('Back');
+  expect(names(/^Bath/)).toEqual([CARD]);
+});

@@ -1,0 +1,32 @@
+// Stand-ins for the parts of the phone that the app reaches through native code.
+import { memoryStorage } from '@/store/storage/memory';
+
+export const storage = memoryStorage();
+
+export const asyncStorage = {
+  getItem: storage.get,
+  setItem: storage.set,
+  removeItem: storage.remove,
+  getAllKeys: storage.keys,
+};
+
+export const outbox = { isAvailable: jest.fn(), compose: jest.fn(), share: jest.fn() };
+
+/** The screen stays on while this holds any tag. */
+export const wakeLocks = new Set();
+
+export const keepAwake = {
+  activate: async (tag) => wakeLocks.add(tag),
+  deactivate: async (tag) => wakeLocks.delete(tag),
+};
+
+/** Android's date dialog. */
+export const dateDialog = { open: jest.fn() };
+
+export function resetDevice() {
+  storage.data.clear();
+  storage.full = false;
+  outbox.isAvailable.mockReset().mockResolvedValue(true);
+  outbox.compose.mockReset().mockResolvedValue();
+  outbox.share.mockReset().mockResolvedValue();
+}

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { Vibration } from 'react-native';
+
+import { wakeLocks } from './support/phone-device';
+import { control, leaveFor, tap, text, wait } from './support/phone-driver';
+import { bins, clock, log, record, setClock, startGame } from './support/phone-match';
+
+test('check 3: the clock counts, and keeps counting in the background', async () => {
+  await startGame();
+  await tap('Start');
+  await wait(10);
+  expect(clock()).toBe('0:10');
+  await leaveFor(30);
+  expect(clock()).toBe('0:40');
+  await wait(1);
+  expect(clock()).toBe('0:41');
+});
+
+test('check 5: a sin bin runs on across half time', async () => {
+  await startGame();
+  await setClock(38);
+  await record('Card', 'Bath 7');
+  expect(bins()).toEqual(['Sin bin, Bath 7, 10:00']);
+  await tap(/^Clock menu/, 'Set half time · 40:00');
+  await leaveFor(15 * 60);
+  expect(bins()).toEqual(['Sin bin, Bath 7, 8:00']);
+  await tap('Start');
+  await leaveFor(8 * 60);
+  expect(clock()).toBe('48:00');
+  expect(bins()).toEqual(['Sin bin, Bath 7, 0:00']);
+});
+
+test('check 6: a fourth yellow card is recorded but gets no sin bin', async () => {
+  await startGame();
+  for (const shirt of [1, 2, 3]) await record('Card', `Bath ${shirt}`);
+  expect(text('Maximum 3 sin bins')).toBeNull();
+  await record('Card', 'Sale 4');
+  expect(text('Maximum 3 sin bins')).toBeOnTheScreen();
+  expect(bins()).toEqual([1, 2, 3].map((shirt) => `Sin bin, Bath ${shirt}, 10:00`));
+  expect(await log()).toHaveLength(4);
+});
+
+test('check 7: the blood timer runs while the game clock is paused', async () => {
+  await startGame();
+  await tap('Start blood/HIA timer');
+  await wait(30);
+  expect(screen.getByRole('timer')).toHaveTextContent('0:30');
+  expect(clock()).toBe('0:00');
+});
+
+test('check 8: full time can be set only after half time', async () => {
+  await startGame({ half: '35:00' });
+  await tap(/^Clock menu/);
+  expect(control(/^Set full time/)).toBeDisabled();
+  await tap('Set half time · 35:00');
+  expect(clock()).toBe('35:00');
+  await tap(/^Clock menu/, 'Set full time · 70:00');
+  expect(clock()).toBe('70:00');
+});
+
+test('the phone vibrates once when a sin bin ends', async () => {
+  await startGame();
+  await record('Card', 'Bath 7');
+  await tap('Start');
+  await leaveFor(10 * 60 - 2);
+  expect(Vibration.vibrate).not.toHaveBeenCalled();
+  await wait(2);
+  expect(text('Bath 7: sin bin over')).toBeOnTheScreen();
+  await wait(10);
+  await tap('Back', /^Bath 0–0 Sale/);
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+});
+
+test('the screen stays awake on the live screen, and may sleep on the list', async () => {
+  await startGame();
+  expect(wakeLocks.size).toBe(1);
+  await tap('Back');
+  expect(wakeLocks.size).toBe(0);
+});
