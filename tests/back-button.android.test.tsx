@@ -27,3 +27,15 @@ test('Back asks before leaving a half-typed form, and then closes the question',
   expect(text('Discard this game?')).toBeNull();
   expect(field('Home team')).toHaveDisplayValue('Bath');
 });
+
+test('Back does not discard a squad that is being typed', async () => {
+  await startGame();
+  await tap('Add players', 'Add player, Home');
+  await type('Home row 1 name', 'Obano');
+  await pressAndroidBack();
+  expect(text('Save or cancel your changes first')).toBeOnTheScreen();
+  expect(field('Home row 1 name')).toHaveDisplayValue('Obano');
+  await tap('Cancel', 'Try');
+  await pressAndroidBack();
+  expect(controls('Confirm')).toEqual([]);
+});
