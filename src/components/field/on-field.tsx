@@ -5,29 +5,41 @@ import { CodeChip } from '@/components/ui/code-chip';
 import { common } from '@/components/ui/common';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Grid } from '@/components/ui/grid';
-import { LiveText } from '@/components/ui/live-text';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { corner, palette, space } from '@/constants/tokens';
 import { coveringFor, onFieldOf, playerLabel } from '@/game/board';
 import { CODES } from '@/game/codes';
-import type { Match } from '@/game/replay';
+import { replay, wearing, type Match } from '@/game/replay';
 import { isOn, secondsOnField, type Standing } from '@/game/standing';
 import { waitText } from '@/game/timers';
-import type { Side } from '@/game/types';
-import { useAppDispatch } from '@/hooks/use-store';
+import type { Player, Side } from '@/game/types';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWait } from '@/hooks/use-wait';
 import { openEntry } from '@/store/entry-actions';
+import { selectLiveGame, selectPresent } from '@/store/selectors';
 
-type TileProps = { match: Match; standing: Standing };
+function Minutes({ team, shirt }: { team: Side; shirt: number }): ReactElement {
+  const minutes = useAppSelector((state) => {
+    const game = selectLiveGame(state);
+    const standing = game && wearing(replay(game), team, shirt);
+    return standing ? Math.floor(secondsOnField(standing, selectPresent(state).played) / 60) : 0;
+  });
+  return <Txt kind="small" tone="muted">{`${minutes} min`}</Txt>;
+}
 
-function ShirtTile({ match, standing }: TileProps): ReactElement {
+/** Its props are plain values, so an event redraws only the shirts that it changes. */
+function ShirtTile({
+  team,
+  number,
+  name,
+  label,
+  covers,
+}: Player & { label: string; covers?: number }): ReactElement {
   const dispatch = useAppDispatch();
-  const { team, number, name } = standing.player;
-  const covered = coveringFor(standing, match.squads[team])?.player.number;
   return (
     <Tap
-      aria-label={playerLabel(match, standing)}
+      aria-label={label}
       onPress={() => dispatch(openEntry({ from: 'player', team, shirt: number }))}
       style={[styles.tile, common.outlined]}
     >
@@ -37,19 +49,13 @@ function ShirtTile({ match, standing }: TileProps): ReactElement {
           {name}
         </Txt>
       )}
-      <LiveText
-        kind={covered ? 'smallStrong' : 'small'}
-        tone={covered ? 'ink' : 'muted'}
-        read={({ played }) =>
-          covered ? `for ${covered}` : `${Math.floor(secondsOnField(standing, played) / 60)} min`
-        }
-      />
+      {covers ? <Txt kind="smallStrong">{`for ${covers}`}</Txt> : <Minutes team={team} shirt={number} />}
     </Tap>
   );
 }
 
 /** An empty place in the grid, or under it a player who is due back to a place that is covered. */
-function AbsentTile({ match, standing }: TileProps): ReactElement {
+function AbsentTile({ match, standing }: { match: Match; standing: Standing }): ReactElement {
   const dispatch = useAppDispatch();
   const wait = useWait(match, standing);
   const { player, gap, reason, state } = standing;
@@ -80,10 +86,18 @@ function AbsentTile({ match, standing }: TileProps): ReactElement {
 /** One team's shirts and empty places, in number order. */
 export function OnField({ match, team }: { match: Match; team: Side }): ReactElement {
   const { places, waiting } = onFieldOf(match.squads[team]);
-  const tile = (standing: Standing): ReactElement => {
-    const Tile = isOn(standing) ? ShirtTile : AbsentTile;
-    return <Tile key={standing.player.id} match={match} standing={standing} />;
-  };
+  // Keyed by number, so that switching team reuses the tiles.
+  const tile = (standing: Standing): ReactElement =>
+    isOn(standing) ? (
+      <ShirtTile
+        key={standing.player.number}
+        {...standing.player}
+        label={playerLabel(match, standing)}
+        covers={coveringFor(standing, match.squads[team])?.player.number}
+      />
+    ) : (
+      <AbsentTile key={standing.player.number} match={match} standing={standing} />
+    );
   return (
     <View style={common.stack}>
       {places.length > 0 ? (
