@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EventButtons } from '@/components/live/event-buttons';
@@ -16,7 +16,8 @@ import { useAppSelector } from '@/hooks/use-store';
 /** The screen that records the match. */
 export function LiveGame({ game }: { game: Game }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const covered = useAppSelector(({ live }) => live.sheet !== null);
+  // Hiding the screen from screen readers can wait until the sheet has been drawn.
+  const covered = useDeferredValue(useAppSelector(({ live }) => live.sheet !== null));
   const [team, setTeam] = useState<Side>('home');
   const match = replay(game);
   return (

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SendReport } from '@/components/review/send-report';
-import { SummaryCard, SummaryHeader } from '@/components/review/summary-view';
+import { SummaryCards, SummaryHeader } from '@/components/review/summary-view';
 import { common } from '@/components/ui/common';
 import { Field } from '@/components/ui/field';
 import { Screen } from '@/components/ui/screen';
@@ -70,9 +70,7 @@ export function Review({ game }: { game: Game }): ReactElement {
         onLayout={showNotes}
         keyboardShouldPersistTaps="handled"
       >
-        {summary.sections.map((section) => (
-          <SummaryCard key={section.title} section={section} summary={summary} />
-        ))}
+        <SummaryCards summary={summary} />
         <ReportNotes id={game.id} initial={summary.notes} onFocusChange={setWriting} />
       </ScrollView>
     </Screen>

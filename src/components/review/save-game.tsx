@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { SummaryCard, SummaryHeader } from '@/components/review/summary-view';
+import { SummaryCards, SummaryHeader } from '@/components/review/summary-view';
 import { Button } from '@/components/ui/button';
 import { common } from '@/components/ui/common';
 import { Answers } from '@/components/ui/question';
@@ -70,9 +70,7 @@ export function SaveGame({ game }: { game: Game }): ReactElement {
             <Txt kind="lead" style={common.grow}>{`Ended at ${momentText(game, summary.end)}`}</Txt>
             <Button label="Correct" aria-label="Correct the end time" onPress={() => setCorrecting(true)} />
           </View>
-          {summary.sections.map((section) => (
-            <SummaryCard key={section.title} section={section} summary={summary} />
-          ))}
+          <SummaryCards summary={summary} />
         </ScrollView>
       </Screen>
       <Sheet onClose={stopCorrecting}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CodeChip } from '@/components/ui/code-chip';
@@ -68,14 +68,7 @@ function Line({ row, summary }: { row: SummaryRow; summary: Summary }): ReactEle
   );
 }
 
-/** One section of the summary as a card. */
-export function SummaryCard({
-  section,
-  summary,
-}: {
-  section: SummarySection;
-  summary: Summary;
-}): ReactElement {
+function SummaryCard({ section, summary }: { section: SummarySection; summary: Summary }): ReactElement {
   const { title, note, unit, rows } = section;
   return (
     <View role="group" aria-label={title} style={[common.card, common.padded]}>
@@ -92,6 +85,14 @@ export function SummaryCard({
       ))}
     </View>
   );
+}
+
+/** Each section as a card. The scorers fill the screen first, and the long lists below follow. */
+export function SummaryCards({ summary }: { summary: Summary }): ReactElement[] {
+  const drawn = useDeferredValue(summary.sections.length, 2);
+  return summary.sections
+    .slice(0, drawn)
+    .map((section) => <SummaryCard key={section.title} section={section} summary={summary} />);
 }
 
 const styles = StyleSheet.create({
