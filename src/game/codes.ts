@@ -62,7 +62,7 @@ export const CODES: Record<Code, CodeRule> = {
 };
 
 export function isCode(value: string): value is Code {
-  return value in CODES;
+  return Object.hasOwn(CODES, value);
 }
 
 /** A code's rule, or an empty one where there is no code. */

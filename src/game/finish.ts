@@ -1,11 +1,12 @@
 import { lastPlay, presentOf } from '@/game/clock';
 import { pullBack } from '@/game/log';
-import { laterOf, nominalEnd, playedAt, stopped } from '@/game/time';
+import { laterOf, nominalEnd, periodStart, playedAt, stopped } from '@/game/time';
 import type { Game, Moment } from '@/game/types';
 
 /** When the game ended, if it ends now: at the clock, or at the last event if that is later. */
 export function endOf(game: Game, now: number): Moment {
-  const end = lastPlay(game, presentOf(game, now));
+  const latest = lastPlay(game, presentOf(game, now));
+  const end = laterOf(latest, { period: latest.period, gameTimeSeconds: periodStart(game, latest.period) });
   const last = game.events.at(-1);
   return last && playedAt(game, last) > playedAt(game, end) ? laterOf(end, last) : end;
 }

@@ -1,7 +1,15 @@
 import { CODES, ruleOf, type Code } from '@/game/codes';
 import { likeliestPlace, takePlace } from '@/game/places';
 import { placesFor } from '@/game/slots';
-import { beneathCard, isDueBack, isOn, secondsOnField, wasReplaced, type Standing } from '@/game/standing';
+import {
+  beneathCard,
+  isDueBack,
+  isOn,
+  secondsOnField,
+  spellsOf,
+  wasReplaced,
+  type Standing,
+} from '@/game/standing';
 import type { Status } from '@/game/statuses';
 import type { Movement, Player, PlayerState, Role } from '@/game/types';
 
@@ -39,9 +47,19 @@ function place(standing: Standing, state: PlayerState, reason: Code | null, move
   standing.stints.push({ from: move.played, state, reason, event: move.event });
 }
 
+/** A player replaced straight from the bin is back for no time at all, so theirs is the spell before the card. */
+function spellEnding(standing: Standing, played: number): number {
+  const { from = 0, event } = standing.stints.at(-1) ?? {};
+  const fromBin = from === played && event?.kind === 'substitution' && event.subType === 'YCR';
+  const earlier = fromBin && spellsOf(standing, played).findLast(({ state }) => state === 'onField');
+  return earlier ? earlier.to - earlier.from : played - from;
+}
+
 function leave(standing: Standing, state: PlayerState, reason: Code | null, move: Move): void {
-  const since = standing.stints.at(-1)?.from ?? 0;
-  move.effects.left = { spell: move.played - since, total: secondsOnField(standing, move.played) };
+  move.effects.left = {
+    spell: spellEnding(standing, move.played),
+    total: secondsOnField(standing, move.played),
+  };
   standing.gap = true;
   standing.leftAt = move.index;
   place(standing, state, reason, move);

@@ -62,7 +62,10 @@ export function canRemove(game: Game, playerId: number): boolean {
   return ![...game.events, ...game.queue].some((cast) => names(cast, playerId));
 }
 
-/** Replaces a team's squad with rows that `squadErrors` has passed. Players that the game names are always kept. */
+/**
+ * Replaces a team's squad with rows that `squadErrors` has passed. Players that the game names are always kept,
+ * and rows that would give away the number of one change nothing.
+ */
 export function withSquad(game: Game, team: Side, rows: SquadRow[]): Game {
   let { nextId } = game;
   const squad = rows.flatMap(({ id, starter, ...typed }): Player[] => {
@@ -73,5 +76,8 @@ export function withSquad(game: Game, team: Side, rows: SquadRow[]): Game {
     ({ id, team: side }) =>
       side !== team || (!squad.some((player) => player.id === id) && !canRemove(game, id)),
   );
-  return { ...game, players: [...kept, ...squad], nextId };
+  const clash = kept.some(
+    (player) => player.team === team && squad.some(({ number }) => number === player.number),
+  );
+  return clash ? game : { ...game, players: [...kept, ...squad], nextId };
 }

@@ -4,7 +4,7 @@ import { dayText } from '@/game/dates';
 import { endOf } from '@/game/finish';
 import { replay, type Match, type Step } from '@/game/replay';
 import { SCORES, SCORE_TYPES } from '@/game/scoring';
-import { isOn, secondsOnField, spellsOf, type Spell } from '@/game/standing';
+import { isOn, secondsOnField, spellsOf, type Spell, type Standing } from '@/game/standing';
 import { addedBefore, clockText, momentText, nominalEnd, playedAt } from '@/game/time';
 import { SIDES, isMovement, type Game, type Moment, type Score, type Side } from '@/game/types';
 import {
@@ -123,12 +123,15 @@ function penalties(match: Match): SummaryRow[] {
   }));
 }
 
+/** A card shown off the field moves nobody, and nor does the end of its bin. */
+function isSubstitution({ event, effects }: Step): boolean {
+  const code = codeOf(event);
+  return ruleOf(code).card || code === 'YCR' ? !!(effects.left ?? effects.entered) : isMovement(event);
+}
+
 function substitutions(match: Match, side: Side): SummarySection {
   const rows = match.steps
-    .filter(
-      ({ event, effects }) =>
-        event.team === side && isMovement(event) && (effects.left || !ruleOf(codeOf(event)).card),
-    )
+    .filter((step) => step.event.team === side && isSubstitution(step))
     .map((step) => ({
       time: momentText(match, step.event),
       code: shownCode(step),
@@ -137,6 +140,14 @@ function substitutions(match: Match, side: Side): SummarySection {
       value: spellText(step) ?? '',
     }));
   return { title: `Substitutions · ${teamName(match, side)}`, unit: 'Time on field', rows };
+}
+
+function finalStatus(match: Match, standing: Standing): string {
+  if (isOn(standing)) return 'On field at the end';
+  if (standing.cause) return absenceText(match, standing);
+  // A scorer or kicker who never left the bench came on without it being logged.
+  const played = match.events.some((event) => !isMovement(event) && event.playerId === standing.player.id);
+  return played ? 'No time on field was logged' : 'Not used';
 }
 
 function timeOnField(match: Match, side: Side, played: number, added: number): SummarySection {
@@ -152,11 +163,7 @@ function timeOnField(match: Match, side: Side, played: number, added: number): S
   const rows = match.squads[side].map((standing) => ({
     code: standing.state === 'bench' ? null : standing.reason,
     who: playerText(standing.player),
-    detail: isOn(standing)
-      ? 'On field at the end'
-      : standing.cause
-        ? absenceText(match, standing)
-        : 'Not used',
+    detail: finalStatus(match, standing),
     value: clockText(secondsOnField(standing, played)),
     spells: spellsOf(standing, played),
   }));

@@ -1,7 +1,8 @@
 import type { Action } from '@/game/entry/actions';
 import { splitLog } from '@/game/log';
 import { replay, type Match } from '@/game/replay';
-import type { Game, Moment, Role, Side } from '@/game/types';
+import { compareMoments } from '@/game/time';
+import type { Game, GameEvent, Moment, Role, Side } from '@/game/types';
 
 /** Shirt numbers by role, so that a pick can be someone in no squad yet. `null` is Nobody or Unknown. */
 export type Shirts = Partial<Record<Role, number | null>>;
@@ -32,9 +33,29 @@ export type Draft = {
   recorded: string | null;
 };
 
+/** The event that filled a blue card's place at once. One Confirm records the two, so they are edited as one. */
+export function fillOf(game: Game, cardId: number | null): GameEvent | null {
+  const index = game.events.findIndex(({ id }) => id === cardId);
+  const [card, next] = [game.events[index], game.events[index + 1]];
+  if (card?.kind !== 'substitution' || card.subType !== 'BC' || next?.kind !== 'status') return null;
+  const atOnce = next.placeOfId === card.playerOffId && compareMoments(next, card) === 0;
+  return atOnce && replay(game).steps[index]?.effects.left ? next : null;
+}
+
+/** The log either side of a draft at this moment, without whatever the draft replaces. */
+export function logAround(game: Game, { editId }: Draft, moment: Moment): [GameEvent[], GameEvent[]] {
+  const fill = fillOf(game, editId);
+  return splitLog(
+    game.events.filter((event) => event !== fill),
+    moment,
+    editId ?? game.nextId,
+  );
+}
+
 /** The game as the sheet should offer it: as it stands now, or as it stood at an edited or set time. */
-export function sceneOf(game: Game, { editId, setTime, frozen }: Draft): Match {
+export function sceneOf(game: Game, draft: Draft): Match {
+  const { editId, setTime, frozen } = draft;
   if (editId === null && !setTime) return replay(game);
-  const [events] = splitLog(game.events, setTime ?? frozen.play, editId ?? game.nextId);
+  const [events] = logAround(game, draft, setTime ?? frozen.play);
   return replay({ ...game, events });
 }

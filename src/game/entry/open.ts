@@ -1,6 +1,6 @@
 import { lastPlay, presentOf } from '@/game/clock';
 import { actionOf, isCard, type Action, type PlayAction } from '@/game/entry/actions';
-import { sceneOf, type Draft, type Shirts } from '@/game/entry/draft';
+import { fillOf, sceneOf, type Draft, type Shirts } from '@/game/entry/draft';
 import { awaitsConversion, likeliestAction } from '@/game/entry/likeliest';
 import { applyPick } from '@/game/entry/pick';
 import { replay, wearing } from '@/game/replay';
@@ -60,7 +60,7 @@ function editing(game: Game, event: GameEvent, now: number): Draft {
     frozen: { play: moment, change: moment },
     team: event.team,
     action,
-    shirts: shirtsOf(game, event),
+    shirts: shirtsOf(game, { playerOnId: fillOf(game, event.id)?.playerId, ...event }),
   };
 }
 
@@ -118,8 +118,10 @@ export function queuedDraft(game: Game, pending: PendingSub, now: number): Draft
 /** The next change at the same stoppage. After a card it could be anything, so no type is chosen. */
 export function nextDraft(draft: Draft, recorded: string): Draft {
   const action = isCard(draft.action) ? null : 'T';
+  const afterEdit = { editId: null, openedAt: draft.touchedAt, setTime: draft.setTime ?? draft.frozen.play };
   return {
     ...draft,
+    ...(draft.editId === null ? {} : afterEdit),
     topic: 'change',
     subject: null,
     action,

@@ -1,13 +1,12 @@
 import { timeFault } from '@/game/clock';
 import { isCode } from '@/game/codes';
 import { partsOf, type Action } from '@/game/entry/actions';
-import type { Draft, Shirts } from '@/game/entry/draft';
+import { logAround, type Draft, type Shirts } from '@/game/entry/draft';
 import type { Casting } from '@/game/entry/pickers';
 import { notesOf, sentenceOf } from '@/game/entry/sentence';
 import { LIMITS, parseShirt } from '@/game/input';
-import { splitLog } from '@/game/log';
 import { newlyBroken, replay } from '@/game/replay';
-import { momentText } from '@/game/time';
+import { currentPeriod, momentText, periodEnd } from '@/game/time';
 import { ROLES, type Cast, type Game, type Moment, type Player, type Side } from '@/game/types';
 import { brokenText, faultText, stepText } from '@/game/wording';
 
@@ -68,7 +67,7 @@ function record(
     createdAt: draft.openedAt,
     ...part,
   }));
-  const [earlier, later] = splitLog(game.events, moment, draft.editId ?? game.nextId);
+  const [earlier, later] = logAround(game, draft, moment);
   const after = { ...game, nextId, events: [...earlier, ...added, ...later] };
   if (after.events.length > LIMITS.events) {
     return refused(`A game holds at most ${LIMITS.events} events. Delete one to add another.`);
@@ -100,7 +99,10 @@ function record(
 /** What Confirm would do with these picks, what is still missing, or why it is impossible. */
 export function outcomeOf(game: Game, draft: Draft, { slots, shirts }: Casting, moment: Moment): Outcome {
   const { action, team, typed, setTime } = draft;
-  const badTime = setTime && timeFault(game, setTime, draft.touchedAt);
+  // A whistle undone while the sheet is open can leave its frozen time outside the game.
+  const stranded =
+    moment.period > currentPeriod(game) || moment.gameTimeSeconds > periodEnd(game, moment.period);
+  const badTime = (setTime || stranded) && timeFault(game, moment, draft.touchedAt);
   if (badTime) return refused(badTime);
   if (!action) return { status: 'incomplete', text: 'Choose what happened' };
   const badNumber = typed?.text.trim() && parseShirt(typed.text).error;

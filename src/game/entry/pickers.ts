@@ -2,8 +2,9 @@ import { hasLineUp } from '@/game/board';
 import { isCode, ruleOf } from '@/game/codes';
 import { fillsPlace, isPlay, slotsOfAction, type Action } from '@/game/entry/actions';
 import type { Draft, Shirts } from '@/game/entry/draft';
-import { usualSide, wearing, type Match } from '@/game/replay';
+import { wearing, type Match } from '@/game/replay';
 import { placesFor, type Slot } from '@/game/slots';
+import { FIFTEENS, SEVENS } from '@/game/squads';
 import { isOn, standInOf, wasReplaced } from '@/game/standing';
 import { SIDES, type Role, type Side } from '@/game/types';
 import { teamName } from '@/game/wording';
@@ -38,7 +39,8 @@ export function castingOf(scene: Match, draft: Draft, action: Action): Casting {
   return { slots, shirts };
 }
 
-export type ShirtChoice = { shirt: number; name: string };
+/** `dueBack` marks a player who could come on, but is off for blood, an HIA or a bin. */
+export type ShirtChoice = { shirt: number; name: string; dueBack: boolean };
 
 /** A grid of shirts for one part and one team. */
 export type Picker = {
@@ -62,7 +64,10 @@ function likelyShirts(scene: Match, team: Side, forCard: boolean): number[] {
   if (hasLineUp(scene, team)) {
     return squad.filter((s) => isOn(s) || (forCard && s.reason === 'YC')).map((s) => s.player.number);
   }
-  const usual = Array.from({ length: usualSide(scene.halfLength) }, (_, index) => index + 1);
+  const usual = Array.from(
+    { length: (scene.halfLength === 7 ? SEVENS : FIFTEENS).size },
+    (_, index) => index + 1,
+  );
   return [...usual, ...squad.map((s) => s.player.number)];
 }
 
@@ -79,7 +84,14 @@ function pickerFor(scene: Match, draft: Draft, slot: Slot, team: Side, shirts: S
   const shown = new Set(selected && typed === null ? [...offered, selected] : offered);
   const choices = [...shown]
     .sort((a, b) => a - b)
-    .map((shirt) => ({ shirt, name: wearing(scene, team, shirt)?.player.name ?? '' }));
+    .map((shirt) => {
+      const standing = wearing(scene, team, shirt);
+      return {
+        shirt,
+        name: standing?.player.name ?? '',
+        dueBack: open === 'newcomer' && standing?.state === 'offTemp',
+      };
+    });
   return {
     role,
     team,
