@@ -55,20 +55,29 @@ export function ShirtPicker({
   const room = useWindowDimensions().width - 2 * space.gutter + space.xs;
   const width = Math.floor(room / Math.floor(room / (TOUCH + space.xs))) - space.xs;
 
-  const shirts = (list: ShirtChoice[], outlined: boolean): ReactElement[] =>
+  const shirts = (list: ShirtChoice[], group?: string): ReactElement[] =>
     list.map(({ shirt, name }) => (
       <Shirt
         key={shirt}
         shirt={shirt}
-        label={[`${teamName} ${shirt}`, name, outlined && 'replaced earlier'].filter(Boolean).join(', ')}
+        label={[`${teamName} ${shirt}`, name, group?.toLowerCase()].filter(Boolean).join(', ')}
         team={team}
         role={role}
         width={width}
         selected={shirt === selected && typed === null}
-        outlined={outlined}
+        outlined={!!group}
         onPick={onPick}
       />
     ));
+  const apart = (group: string, list: ShirtChoice[]): ReactElement | false =>
+    list.length > 0 && (
+      <View style={[common.wrap, styles.apart]}>
+        <Txt kind="small" tone="muted" style={{ minWidth: 2 * width + space.xs }}>
+          {group}
+        </Txt>
+        {shirts(list, group)}
+      </View>
+    );
   const word = (words: string, chosen: boolean, onPress: () => void): ReactElement => (
     <Choice
       words={words}
@@ -83,7 +92,7 @@ export function ShirtPicker({
     <View role="group" aria-label={question} style={common.tight}>
       <Caption>{question}</Caption>
       <View style={common.wrap}>
-        {shirts(choices, false)}
+        {shirts(choices.filter(({ dueBack }) => !dueBack))}
         {none && word(none, selected === null, () => onPick({ team, role, shirt: null }))}
         {other && typed === null && word(other, false, () => onPick({ team, role, text: '' }))}
         {typed !== null && (
@@ -98,16 +107,13 @@ export function ShirtPicker({
           />
         )}
       </View>
-      {replacedEarlier.length > 0 && (
-        <View style={[common.wrap, styles.earlier]}>
-          <Txt kind="small" tone="muted" style={{ minWidth: 2 * width + space.xs }}>
-            Replaced earlier
-          </Txt>
-          {shirts(replacedEarlier, true)}
-        </View>
+      {apart(
+        'Due back',
+        choices.filter(({ dueBack }) => dueBack),
       )}
+      {apart('Replaced earlier', replacedEarlier)}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ earlier: { alignItems: 'center' } });
+const styles = StyleSheet.create({ apart: { alignItems: 'center' } });

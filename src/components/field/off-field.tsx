@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Tap } from '@/components/ui/tap';
 import { Caption, Txt } from '@/components/ui/txt';
 import { space } from '@/constants/tokens';
-import { absenceText, offFieldOf, playerLabel } from '@/game/board';
+import { absenceText, hasLineUp, offFieldOf, playerLabel } from '@/game/board';
 import type { Match } from '@/game/replay';
 import { secondsOnField, type Standing } from '@/game/standing';
 import { clockText } from '@/game/time';
@@ -68,7 +68,9 @@ export function OffField({ match, team }: { match: Match; team: Side }): ReactEl
       {groups.map(({ title, standings }, index) => (
         <Fragment key={title}>
           <View style={[styles.row, index > 0 && common.divided]}>
-            <Caption role="heading">{title}</Caption>
+            <Caption role="heading">
+              {title === 'Bench' && !hasLineUp(match, team) ? 'Named so far' : title}
+            </Caption>
           </View>
           {standings.map((standing) => (
             <AbsenceRow key={standing.player.id} match={match} standing={standing} />

@@ -35,7 +35,7 @@ function BinSlot({ match, binned: { player, bin, reason } }: { match: Match; bin
         {teamName(match, player.team, LETTERS_SHOWN)}
       </Txt>
       <Txt kind="tag" tone={textOn(fill)}>{`#${player.number} ${reason}`}</Txt>
-      <Txt kind="title" tone={textOn(fill)}>
+      <Txt kind="title" tone={textOn(fill)} maxFontSizeMultiplier={1.3} style={styles.left}>
         {clockText(left)}
       </Txt>
     </Tap>
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: space.xs },
   slot: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: corner.md },
   name: { maxWidth: '100%', paddingHorizontal: space.hair },
+  left: { letterSpacing: -0.5, paddingHorizontal: 1 },
   free: { backgroundColor: palette.quiet },
   stopwatch: { width: 148, borderRadius: corner.md, paddingTop: space.hair },
   owner: {

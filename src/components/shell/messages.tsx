@@ -4,14 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
 import { Txt } from '@/components/ui/txt';
-import { face, palette, space, typeSize } from '@/constants/tokens';
+import { TOUCH, face, palette, space, typeSize } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppSelector } from '@/hooks/use-store';
 import { STORAGE_FULL } from '@/store/library-actions';
 
-/** Brief messages at the top, and a bar at the bottom for as long as storage is refusing writes. */
+/** Brief messages, clear of Undo and of a sheet's buttons, and a bar for as long as storage refuses writes. */
 export function Messages(): ReactElement {
   const full = useAppSelector(({ library }) => library.storageFull);
+  const sheetOpen = useAppSelector(({ live }) => live.sheet !== null);
   useAnnouncement(full ? STORAGE_FULL : null);
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -26,8 +27,8 @@ export function Messages(): ReactElement {
       <Toaster
         fullWindowOverlay={false}
         theme="dark"
-        position="top-center"
-        offset={top + space.hair}
+        position={sheetOpen ? 'top-center' : 'bottom-center'}
+        offset={sheetOpen ? top + space.hair : bottom + TOUCH + space.lg}
         toastOptions={{ style: styles.toast, titleStyle: styles.title, descriptionStyle: styles.detail }}
       />
     </>
