@@ -1,7 +1,9 @@
 import { router, useFocusEffect, type ErrorBoundaryProps } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 
 import { notify } from '@/components/shell/notify';
+import { useAppDispatch } from '@/hooks/use-store';
+import { showSheet } from '@/store/live-slice';
 
 /** Leads back to the games list, with a message that says why. */
 export function WayOut({ title, detail }: { title: string; detail?: string }): null {
@@ -16,5 +18,8 @@ export function WayOut({ title, detail }: { title: string; detail?: string }): n
 
 /** What a route shows if its screen throws while being drawn. */
 export function ScreenFailed(_: ErrorBoundaryProps): ReactElement {
+  const dispatch = useAppDispatch();
+  // If a sheet was the cause, it must not be waiting when the game is opened again.
+  useEffect(() => void dispatch(showSheet(null)), [dispatch]);
   return <WayOut title="That screen could not be shown" detail="Everything recorded is still stored." />;
 }

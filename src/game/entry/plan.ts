@@ -55,10 +55,11 @@ export function planEntry(game: Game, draft: Draft): Plan {
   const casting = draft.action ? castingOf(scene, draft, draft.action) : { slots: [], shirts: {} };
   const moment = momentFor(game, draft, casting.shirts);
   const choosingType = draft.expanded && !draft.subject;
+  const showsBothTeams = casting.slots.some(({ open }) => open === 'anyShirt');
   return {
     title: titleOf(draft),
     moment,
-    asksTeam: !draft.subject && !casting.slots.some(({ open }) => open === 'anyShirt'),
+    asksTeam: !draft.subject && (!showsBothTeams || (choosingType && draft.topic !== 'play')),
     menus: menusOf(scene, draft),
     pickers: choosingType ? [] : pickersOf(scene, draft, casting),
     outcome: outcomeOf(game, draft, casting, moment),

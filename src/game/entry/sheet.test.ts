@@ -143,3 +143,9 @@ describe('scores', () => {
     expect(app.play('conversion', 10).open(play('missed')).title).toBe('Missed penalty goal');
   });
 });
+
+test('a card that is changed to another type asks for the team, whose codes are then offered', () => {
+  const app = newGame();
+  expect(app.open({ from: 'card' }, { expanded: true }).asksTeam).toBe(true);
+  expect(offered(app.pick({ team: 'away' }))).toContain('T');
+});
