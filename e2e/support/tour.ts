@@ -4,6 +4,9 @@ import { expect } from './app';
 export async function tour(app, { home, away }, inspect) {
   const stop = async (name) => {
     await app.sheetAtRest();
+    // A sheet's buttons ignore taps for a moment after it appears.
+    for (const wayOut of await app.button(/^(Cancel|Close|Keep editing|New game)$/).all())
+      await wayOut.click({ trial: true });
     await inspect(name);
   };
   const visit = async (name, ...targets) => {
