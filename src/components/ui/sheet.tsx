@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, LogBox, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { common } from '@/components/ui/common';
+import { DoubleTapShield } from '@/components/ui/double-tap-shield';
 import { SheetHandle } from '@/components/ui/sheet-handle';
 import { Txt } from '@/components/ui/txt';
 import { corner, palette, space } from '@/constants/tokens';
@@ -12,7 +13,6 @@ import { corner, palette, space } from '@/constants/tokens';
 LogBox.ignoreLogs(['InteractionManager has been deprecated']);
 
 const SLIDE_MS = 180;
-const DOUBLE_TAP_MS = 350;
 
 /**
  * The bottom sheet, open while it has children. It is drawn in its screen rather than in a native modal,
@@ -65,16 +65,6 @@ export function Sheet({
       </KeyboardAvoidingView>
     </Modal>
   );
-}
-
-/** Covers a page's buttons as it appears, so that the second half of a double tap cannot answer it unread. */
-function DoubleTapShield(): ReactElement | null {
-  const [up, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return up ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
 /** A sheet's content: a pinned top, a body that scrolls, and pinned buttons. */
