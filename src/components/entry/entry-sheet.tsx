@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ActionMenu, type OnPick } from '@/components/entry/action-menu';
 import { EntryHeading } from '@/components/entry/entry-heading';
@@ -57,8 +57,6 @@ export function EntrySheet({ game, draft }: { game: Game; draft: Draft }): React
   const dispatch = useAppDispatch();
   const [settingTime, setSettingTime] = useState(false);
   const [warning, setWarning] = useState<{ breaks: string[]; go: () => void } | null>(null);
-  // The sheet starts to slide in at once, and its many buttons are drawn while it is on its way.
-  const sliding = useDeferredValue(true, false);
   const { title, moment, asksTeam, menus, pickers, outcome } = latestPlan(game, draft);
   const { editId, queued, team, action, recorded } = draft;
   const pick: OnPick = (picked) => dispatch(pickEntry(picked));
@@ -130,16 +128,17 @@ export function EntrySheet({ game, draft }: { game: Game; draft: Draft }): React
           onChange={(side) => pick({ team: side })}
         />
       )}
-      {sliding && menus.map((menu) => <ActionMenu key={menu.question} menu={menu} onPick={pick} />)}
-      {sliding &&
-        pickers.map((picker) => (
-          <ShirtPicker
-            key={picker.role + picker.team}
-            picker={picker}
-            teamName={teamName(game, picker.team)}
-            onPick={pick}
-          />
-        ))}
+      {menus.map((menu) => (
+        <ActionMenu key={menu.question} menu={menu} onPick={pick} />
+      ))}
+      {pickers.map((picker) => (
+        <ShirtPicker
+          key={picker.role + picker.team}
+          picker={picker}
+          teamName={teamName(game, picker.team)}
+          onPick={pick}
+        />
+      ))}
     </SheetPage>
   );
 }
