@@ -33,7 +33,8 @@ for (const { name, viewport, teams, scale } of PHONES) {
     await page.setViewportSize(viewport);
     await tour(app, teams, async (screen) => {
       await page.evaluate(enlargeText, scale);
-      expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
+      // A sheet still sliding in is off screen for a moment. A real fault stays.
+      await expect.poll(() => page.evaluate(layoutFaults), { message: screen }).toEqual([]);
     });
   });
 }

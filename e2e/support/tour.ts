@@ -18,7 +18,9 @@ export async function tour(app, { home, away }, inspect) {
   await stop('empty list');
   await app.fillSetup({ home, away: '', names: { 8: 'Featherstone-Hughes', 12: 'Lealiifano' } });
   await visit('new game with an error', 'Save');
-  await visit('discard question', 'Back');
+  await app.tap('Back');
+  await expect(app.button('Keep editing')).toBeVisible();
+  await stop('discard question');
   await app.close('Keep editing');
   await app.field('Away team').fill(away);
   await app.tap('Save');
