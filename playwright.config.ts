@@ -7,8 +7,6 @@ export default defineConfig({
   globalSetup: './e2e/support/serve.ts',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  // A test that passes only on its retry is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   reporter: 'list',
   use: {
