@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
@@ -12,13 +12,14 @@ import { STORAGE_FULL } from '@/store/library-actions';
 /** Brief messages, clear of Undo and of a sheet's buttons, and a bar for as long as storage refuses writes. */
 export function Messages(): ReactElement {
   const full = useAppSelector(({ library }) => library.storageFull);
-  const sheetOpen = useAppSelector(({ live }) => live.sheet !== null);
+  // Moving a message mounts it again, which can wait until the sheet has been drawn.
+  const sheetOpen = useDeferredValue(useAppSelector(({ live }) => live.sheet !== null));
   useAnnouncement(full ? STORAGE_FULL : null);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <>
       {full && (
-        <View role="alert" style={[styles.bar, { paddingBottom: bottom + space.sm }]}>
+        <View role="alert" style={[styles.bar, { marginTop: -bottom, paddingBottom: bottom + space.sm }]}>
           <Txt kind="strong" tone="surface" centred>
             {STORAGE_FULL}
           </Txt>

@@ -7,5 +7,8 @@ import type { Notice } from '@/store/store';
 export function notify({ title, detail, urgent }: Notice): void {
   if (urgent) Vibration.vibrate(600);
   AccessibilityInfo.announceForAccessibility(dotted(title, detail));
-  toast(title, { description: detail, duration: urgent ? 8_000 : 4_000 });
+  // A toast is slow to draw, so the change that it tells of is drawn first.
+  requestAnimationFrame(() =>
+    setTimeout(() => toast(title, { description: detail, duration: urgent ? 8_000 : 4_000 })),
+  );
 }
