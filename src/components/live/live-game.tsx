@@ -20,13 +20,15 @@ export function LiveGame({ game }: { game: Game }): ReactElement {
   const covered = useDeferredValue(useAppSelector(({ live }) => live.sheet !== null));
   const [team, setTeam] = useState<Side>('home');
   const match = replay(game);
+  // After a change, the score and the closing sheet are drawn before the players beneath.
+  const settled = useDeferredValue(match);
   return (
     <>
       <Screen covered={covered} header={<LiveHeader id={game.id} match={match} />}>
         <ScrollView contentContainerStyle={styles.page}>
           <EventButtons team={team} />
-          <TimerStrip match={match} stopwatch={game.stopwatch} />
-          <Panes match={match} queued={game.queue.length} team={team} onTeam={setTeam} />
+          <TimerStrip match={settled} stopwatch={game.stopwatch} />
+          <Panes match={settled} queued={game.queue.length} team={team} onTeam={setTeam} />
         </ScrollView>
       </Screen>
       <LiveSheets game={game} team={team} />

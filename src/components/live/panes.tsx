@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Activity, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OffField } from '@/components/field/off-field';
@@ -15,6 +15,15 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { showSheet } from '@/store/live-slice';
 
 const PANES = ['On field', 'Off field', 'Log'] as const;
+
+/** A pane that is drawn in idle time while hidden, so that its tab has only to show it. */
+function Kept({ shown, children }: { shown: boolean; children: ReactNode }): ReactElement {
+  return (
+    <View aria-hidden={!shown} style={shown ? common.stack : styles.hidden}>
+      <Activity mode={shown ? 'visible' : 'hidden'}>{children}</Activity>
+    </View>
+  );
+}
 
 /** The tabs under the strip, and whichever of them is showing. */
 export function Panes({
@@ -58,26 +67,26 @@ export function Panes({
       {broken > 0 && pane !== 'Log' && (
         <Button label={`Needs fixing (${broken})`} look="danger" onPress={() => setPane('Log')} />
       )}
-      {pane === 'Log' ? (
+      <Kept shown={pane === 'Log'}>
         <EventLog match={match} />
-      ) : (
-        <>
-          <TeamTabs match={match} team={team} onTeam={onTeam} />
-          {pane === 'On field' ? (
-            <OnField match={match} team={team} />
-          ) : (
-            <OffField match={match} team={team} />
-          )}
-          <Button
-            label={match.squads[team].length > 0 ? 'Edit squad' : 'Add players'}
-            icon="people-outline"
-            look="plain"
-            onPress={() => dispatch(showSheet({ kind: 'squad', team }))}
-          />
-        </>
-      )}
+      </Kept>
+      <Kept shown={pane !== 'Log'}>
+        <TeamTabs match={match} team={team} onTeam={onTeam} />
+        <Kept shown={pane === 'On field'}>
+          <OnField match={match} team={team} />
+        </Kept>
+        <Kept shown={pane === 'Off field'}>
+          <OffField match={match} team={team} />
+        </Kept>
+        <Button
+          label={match.squads[team].length > 0 ? 'Edit squad' : 'Add players'}
+          icon="people-outline"
+          look="plain"
+          onPress={() => dispatch(showSheet({ kind: 'squad', team }))}
+        />
+      </Kept>
     </>
   );
 }
 
-const styles = StyleSheet.create({ queue: { paddingHorizontal: space.xs } });
+const styles = StyleSheet.create({ hidden: { display: 'none' }, queue: { paddingHorizontal: space.xs } });
