@@ -12,7 +12,10 @@ import { corner, palette, space } from '@/constants/tokens';
 // react-native-modal raises this in development, where the warning would sit over Confirm.
 LogBox.ignoreLogs(['InteractionManager has been deprecated']);
 
-const SLIDE_MS = 180;
+const SLIDE_MS = 140;
+
+// The sheet starts almost in place, so it can be read from its first frame.
+const RISE = { from: { translateY: space.xl }, to: { translateY: 0 } };
 
 /**
  * The bottom sheet, open while it has children. It is drawn in its screen rather than in a native modal,
@@ -35,6 +38,7 @@ export function Sheet({
       coverScreen={false}
       accessibilityViewIsModal
       backdropOpacity={0.45}
+      animationIn={RISE}
       animationInTiming={SLIDE_MS}
       animationOutTiming={SLIDE_MS}
       backdropTransitionInTiming={SLIDE_MS}
