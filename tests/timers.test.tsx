@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 
 import { wakeLocks } from './support/phone-device';
-import { control, leaveFor, tap, text, wait } from './support/phone-driver';
+import { control, leaveFor, moveTime, tap, text, wait } from './support/phone-driver';
 import { bins, clock, log, record, setClock, startGame } from './support/phone-match';
 
 test('check 3: the clock counts, and keeps counting in the background', async () => {
@@ -15,6 +15,31 @@ test('check 3: the clock counts, and keeps counting in the background', async ()
   await wait(1);
   expect(clock()).toBe('0:41');
 });
+
+test.each([3600, -3600])('the timers ignore the phone’s time moving by %i s under them', async (seconds) => {
+  await startGame();
+  await tap('Start blood/HIA timer', 'Start');
+  await wait(10);
+  moveTime(seconds);
+  await wait(5);
+  expect(clock()).toBe('0:15');
+  expect(screen.getByRole('timer')).toHaveTextContent('0:15');
+});
+
+test.each([3600, -3600])(
+  'the game ends at End game, though the phone’s time moves by %i s',
+  async (seconds) => {
+    await startGame();
+    await tap('Start');
+    await wait(10);
+    await tap('End game');
+    moveTime(seconds);
+    await wait(5);
+    expect(screen.getAllByText('Ended at 0:10')).toHaveLength(2);
+    await tap('Save', /^Bath 0–0 Sale/);
+    expect(text('Ended at 0:10')).toBeOnTheScreen();
+  },
+);
 
 test('check 5: a sin bin runs on across half time', async () => {
   await startGame();

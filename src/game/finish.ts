@@ -1,6 +1,6 @@
 import { lastPlay, presentOf } from '@/game/clock';
 import { pullBack } from '@/game/log';
-import { laterOf, nominalEnd, periodStart, playedAt, stopped } from '@/game/time';
+import { compareMoments, laterOf, nominalEnd, periodStart, playedAt, stopped } from '@/game/time';
 import type { Game, Moment } from '@/game/types';
 
 /** When the game ended, if it ends now: at the clock, or at the last event if that is later. */
@@ -24,13 +24,12 @@ function endedAt(game: Game, end: Moment): Game {
   };
 }
 
-/** The game as Save would lock it, with every timer stopped. `corrected` is an end that the user has set. */
-export function finished(game: Game, corrected: Moment | null, now: number): Game {
-  const end = endOf(game, now);
-  const atWhistle = game.whistles.length >= end.period;
+/** The game as Save would lock it, with every timer stopped. */
+export function finished(game: Game, now: number, end: Moment = endOf(game, now)): Game {
+  const atWhistle = game.whistles.length >= end.period && compareMoments(end, endOf(game, now)) === 0;
   const clock = { elapsedMs: nominalEnd(game, end.period) * 1000, runningSince: null };
   return {
-    ...(corrected || !atWhistle ? endedAt(game, corrected ?? end) : { ...game, clock }),
+    ...(atWhistle ? { ...game, clock } : endedAt(game, end)),
     stopwatch: { ...game.stopwatch, ...stopped(game.stopwatch, now) },
     queue: [],
     status: 'saved',

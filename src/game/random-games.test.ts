@@ -170,7 +170,7 @@ test('the tally adds up to the score, and no sentence has a hole in it', () => {
   forRandomGames(
     9,
     ({ game, match, now }, { offered }) => {
-      const { sections, score, result } = summarise(finished(game, null, now));
+      const { sections, score, result } = summarise(finished(game, now));
       const tallies = sections
         .slice(0, 2)
         .map(({ rows }) => rows.reduce((sum, row) => sum + Number(row.value), 0));

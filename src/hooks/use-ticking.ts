@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { tick } from '@/store/tick';
+import { setInFront, tick } from '@/store/tick';
 
 // The clock and each real-time count turn over at different instants within a second.
 const TICK_MS = 200;
@@ -10,6 +11,12 @@ const TICK_MS = 200;
 export function useTicking(): void {
   const dispatch = useAppDispatch();
   const playing = useAppSelector(({ library }) => library.currentId !== null);
+  useEffect(() => {
+    const follow = (state: string): void => dispatch(setInFront(state === 'active'));
+    follow(AppState.currentState);
+    const subscription = AppState.addEventListener('change', follow);
+    return () => subscription.remove();
+  }, [dispatch]);
   useEffect(() => {
     if (!playing) return;
     dispatch(tick());

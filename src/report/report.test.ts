@@ -7,7 +7,7 @@ import { reportOf } from '@/report/report';
 import { Sideline } from '~/scripts/sideline';
 import { playedOut } from '~/tests/support/storage-play';
 
-const savedOf = ({ game, now }: Sideline): Game => ({ ...finished(game, null, now), date: '2027-01-09' });
+const savedOf = ({ game, now }: Sideline): Game => ({ ...finished(game, now), date: '2027-01-09' });
 
 const busy = savedOf(playedOut());
 const empty = savedOf(new Sideline().newGame({ squads: { home: [], away: [] } }));

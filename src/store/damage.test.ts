@@ -99,7 +99,7 @@ test('with any one value of a record changed, the game either opens and sums up 
       const app = await launchedWith('game:g3', record);
       expect(await opened(app, 'g2')).not.toBeNull();
       const game = await opened(app, 'g3');
-      if (game) expect(summarise(finished(game, null, app.now)).sections).not.toHaveLength(0);
+      if (game) expect(summarise(finished(game, app.now)).sections).not.toHaveLength(0);
     }),
     { numRuns: 500 },
   );

@@ -87,14 +87,13 @@ export const deleteGame =
     dispatch(library.gameDeleted(id));
   };
 
-/** Locks the current game as it stood at `endedAt`, the phone's time when the user chose End game. */
+/** Locks the current game, ended at this moment or else at the present. */
 export const saveGame =
-  (endedAt: number, corrected: Moment | null): Thunk<Promise<'saved' | 'failed' | 'refused'>> =>
+  (end?: Moment): Thunk<Promise<'saved' | 'failed' | 'refused'>> =>
   async (dispatch, getState, { archive, now }) => {
     const game = selectChangeableGame(getState());
     if (!game || needingFix(replay(game)).length > 0) return 'refused';
-    // `endedAt` lies in the future if the phone's time has been set back since.
-    const saved = finished(game, corrected, Math.min(endedAt, now()));
+    const saved = finished(game, now(), end);
     dispatch(library.saveStarted(game.id));
     const landed = await archive.lock(saved);
     if (landed) {

@@ -20,8 +20,10 @@ export type Surroundings = {
 
 type Services = Omit<Surroundings, 'storage'> & {
   archive: Archive;
-  /** The phone's time less the uptime, as last seen. It drops when the phone's time is set back. */
+  /** The phone's time less the uptime, as last seen. It moves when the time is changed, or the phone sleeps. */
   epoch: number;
+  /** The app has been in front since the time was last read, so the phone cannot have slept. */
+  inFront: boolean;
 };
 
 const reducer = combineSlices(librarySlice, liveSlice);
@@ -33,7 +35,7 @@ export function createAppStore({ storage, ...rest }: Surroundings) {
   const archive = createArchive(storage, (full) => {
     if (store.getState().library.storageFull !== full) store.dispatch(library.storageChanged(full));
   });
-  const services: Services = { ...rest, archive, epoch: rest.now() - rest.uptime() };
+  const services: Services = { ...rest, archive, epoch: rest.now() - rest.uptime(), inFront: false };
   const store = configureStore({
     reducer,
     // The development checks walk every stored game on each clock tick.

@@ -5,6 +5,7 @@ import { elapsedMs } from '@/game/time';
 import { careSeconds, openCases } from '@/game/timers';
 import { addTime, setReading, startOrPause } from '@/store/game-actions';
 import { saveGame } from '@/store/library-actions';
+import { setInFront } from '@/store/tick';
 import { Sideline } from '~/scripts/sideline';
 import { libraryOf, opened, record, relaunched, save, scoreTry, settle } from '~/tests/support/storage-play';
 
@@ -94,10 +95,10 @@ describe('the phone’s time set back', () => {
 
   test('between End game and Save adds nothing to the game', async () => {
     const app = underWay();
-    const endedAt = app.now;
+    const end = endOf(app.game, app.now);
     app.now -= HOUR;
     app.wait(0);
-    await app.store.dispatch(saveGame(endedAt, null));
+    await app.store.dispatch(saveGame(end));
     expect(endOf((await opened(app, 'g1'))!, 0).gameTimeSeconds).toBe(600);
   });
 
@@ -120,7 +121,33 @@ describe('the phone’s time moving on', () => {
     expect(readings(await relaunched(app, app.now + 30_000))).toEqual(after(60));
   });
 
-  test('by an hour leaves the log alone, and the clock can be set right', () => {
+  test.each([5_000, HOUR])('by %i ms with the app in front disturbs no timer', async (ms) => {
+    const app = underWay();
+    app.store.dispatch(setInFront(true));
+    app.now += ms;
+    app.wait(10);
+    expect(readings(app)).toEqual(after(10));
+    expect(readings(await relaunched(app, app.now + 20_000))).toEqual(after(30));
+  });
+
+  test.each([
+    ['leaves, sleeps, returns, ticks'],
+    ['leaves, sleeps, ticks, returns'],
+    ['sleeps, leaves, returns, ticks'],
+  ])('counts as time passed when the app %s', (order) => {
+    const app = underWay();
+    app.store.dispatch(setInFront(true));
+    const steps = {
+      leaves: () => app.store.dispatch(setInFront(false)),
+      sleeps: () => (app.now += 30_000),
+      returns: () => app.store.dispatch(setInFront(true)),
+      ticks: () => app.wait(0),
+    };
+    for (const step of order.split(', ')) steps[step]();
+    expect(readings(app)).toEqual(after(30));
+  });
+
+  test('by an hour out of sight leaves the log alone, and the clock can be set right', () => {
     const app = underWay();
     const { events } = app.game;
     app.now += HOUR;

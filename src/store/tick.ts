@@ -9,8 +9,8 @@ import type { Thunk } from '@/store/store';
 const JITTER_MS = 1_000;
 
 /**
- * Reads the phone's time into the store. If it has been set back, the games in progress move with it.
- * A jump forward looks just like a locked phone, whose uptime stands still, so it counts as time passed.
+ * Reads the phone's time into the store. If it has been changed, the games in progress move with it.
+ * Out of sight, a jump forward looks just like a sleeping phone, whose uptime stands still, so it is time passed.
  */
 export const readTime = (): Thunk<number> => (dispatch, getState, services) => {
   const now = services.now();
@@ -18,7 +18,7 @@ export const readTime = (): Thunk<number> => (dispatch, getState, services) => {
   const jump = Math.round(epoch - services.epoch);
   services.epoch = epoch;
   const { library, live } = getState();
-  if (jump < -JITTER_MS) {
+  if (jump < -JITTER_MS || (jump > JITTER_MS && services.inFront)) {
     for (const game of Object.values(library.games)) {
       if (game.status === 'inProgress') dispatch(keep(followPhoneTime(game, jump)));
     }
@@ -30,6 +30,15 @@ export const readTime = (): Thunk<number> => (dispatch, getState, services) => {
   dispatch(liveUpdated({ now }));
   return now;
 };
+
+/** The app has come to the front or left it. Either way the phone may have slept, as the news can come late. */
+export const setInFront =
+  (inFront: boolean): Thunk =>
+  (dispatch, _, services) => {
+    services.inFront = false;
+    dispatch(readTime());
+    services.inFront = inFront;
+  };
 
 /** Moves the screens' time on, and announces each bin or case once as it falls due. */
 export const tick =

@@ -20,6 +20,18 @@ export const keepAwake = {
   deactivate: async (tag) => wakeLocks.delete(tag),
 };
 
+const watchers = new Set();
+
+/** Whether the app is in front. */
+export const appState = {
+  currentState: 'active',
+  addEventListener(event, watcher) {
+    if (event === 'change') watchers.add(watcher);
+    return { remove: () => watchers.delete(watcher) };
+  },
+  change: (state) => watchers.forEach((watcher) => watcher(state)),
+};
+
 /** Android's date dialog. */
 export const dateDialog = { open: jest.fn() };
 

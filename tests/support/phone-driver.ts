@@ -4,6 +4,8 @@ import { renderRouter } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { appState } from './phone-device';
+
 /** Long enough for a sheet to slide in or out. */
 const SETTLE_MS = 250;
 
@@ -16,9 +18,14 @@ const settle = () => pass(SETTLE_MS);
 /** Lets time pass with the app in front. */
 export const wait = (seconds) => pass(seconds * 1000);
 
-/** Lets time pass as in the background, where no timer fires, and then comes back. */
+/** Changes the phone's time, but not its uptime. */
+export const moveTime = (seconds) => jest.setSystemTime(Date.now() + seconds * 1000);
+
+/** Lets time pass as on a sleeping phone, where no timer fires, and then comes back. */
 export async function leaveFor(seconds) {
-  jest.setSystemTime(Date.now() + seconds * 1000);
+  act(() => appState.change('background'));
+  moveTime(seconds);
+  act(() => appState.change('active'));
   await settle();
 }
 

@@ -4,6 +4,10 @@ jest.mock(
   '@react-native-async-storage/async-storage',
   () => jest.requireActual('./phone-device').asyncStorage,
 );
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: jest.requireActual('./phone-device').appState,
+}));
 jest.mock('@/report/outbox', () => ({ outbox: jest.requireActual('./phone-device').outbox }));
 jest.mock(
   '~/node_modules/expo-keep-awake/src/ExpoKeepAwake',

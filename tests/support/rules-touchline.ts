@@ -116,9 +116,9 @@ export class Touchline extends Sideline {
   }
 
   /** Saves the game and returns its summary. */
-  async save(end = null) {
+  async save(end) {
     const { id } = this.game;
-    const result = await this.store.dispatch(saveGame(this.now, end));
+    const result = await this.store.dispatch(saveGame(end));
     if (result !== 'saved') throw new Error(`Save was ${result}`);
     this.saved = this.store.getState().library.games[id];
     return summarise(this.saved);

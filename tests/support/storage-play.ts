@@ -32,7 +32,7 @@ export function preload(app: Sideline, playerOffId: number, playerOnId: number):
   app.enter({ from: 'queue', team: 'home' }, 'home', 'T', { playerOffId, playerOnId });
 }
 
-export const save = (app: Sideline) => app.store.dispatch(saveGame(app.now, null));
+export const save = (app: Sideline) => app.store.dispatch(saveGame());
 
 export const libraryOf = (app: Sideline) => app.store.getState().library;
 

@@ -15,7 +15,7 @@ import { endOf, finished } from '@/game/finish';
 import { needingFix, replay } from '@/game/replay';
 import { summarise } from '@/game/summary';
 import { momentText } from '@/game/time';
-import type { Game, Moment } from '@/game/types';
+import type { Game } from '@/game/types';
 import { brokenText } from '@/game/wording';
 import { useAppDispatch } from '@/hooks/use-store';
 import { STORAGE_FULL, saveGame } from '@/store/library-actions';
@@ -23,16 +23,17 @@ import { STORAGE_FULL, saveGame } from '@/store/library-actions';
 /** The last look before a game is locked. The game itself is untouched until Save, so Cancel loses nothing. */
 export function SaveGame({ game }: { game: Game }): ReactElement {
   const dispatch = useAppDispatch();
-  const [endedAt] = useState(() => Date.now());
-  const [corrected, setCorrected] = useState<Moment | null>(null);
+  const [openedAt] = useState(() => Date.now());
+  const [reached] = useState(() => endOf(game, openedAt));
+  const [end, setEnd] = useState(reached);
   const [correcting, setCorrecting] = useState(false);
   const [failed, setFailed] = useState(false);
-  const summary = summarise(finished(game, corrected, endedAt));
+  const summary = summarise(finished(game, openedAt, end));
   const broken = needingFix(replay(game));
   const stopCorrecting = (): void => setCorrecting(false);
 
   async function save(): Promise<void> {
-    const result = await dispatch(saveGame(endedAt, corrected));
+    const result = await dispatch(saveGame(end));
     if (result === 'saved') router.dismissTo('/');
     else setFailed(result === 'failed');
   }
@@ -79,11 +80,11 @@ export function SaveGame({ game }: { game: Game }): ReactElement {
             title="End of the game"
             hint="Events past this time move back to it."
             initial={summary.end}
-            lastPeriod={endOf(game, endedAt).period}
+            lastPeriod={reached.period}
             faultOf={(moment) => tooEarly(game, moment)}
             onCancel={stopCorrecting}
             onSet={(moment) => {
-              setCorrected(moment);
+              setEnd(moment);
               stopCorrecting();
             }}
           />

@@ -5,7 +5,7 @@ import { memoryStorage } from '@/store/storage/memory';
 import { playedOut } from '~/tests/support/storage-play';
 
 const { game, now } = playedOut();
-const saved = finished(game, null, now);
+const saved = finished(game, now);
 
 const CHANGES: Omit<Game, 'id' | 'reportNotes'> = {
   homeTeam: 'Moor',
