@@ -5,7 +5,7 @@ export const storage = memoryStorage();
 
 export const asyncStorage = {
   getItem: storage.get,
-  setItem: storage.set,
+  multiSet: (pairs) => Promise.all(pairs.map(([key, value]) => storage.set(key, value))),
   removeItem: storage.remove,
   getAllKeys: storage.keys,
 };
