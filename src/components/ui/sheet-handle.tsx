@@ -1,15 +1,19 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { corner, palette, space } from '@/constants/tokens';
 
-function Flickable({ onFlick, children }: { onFlick: () => void; children: ReactElement }): ReactElement {
-  const flick = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onFlick);
-  return <GestureDetector gesture={flick}>{children}</GestureDetector>;
+function Pullable({ onPull, children }: { onPull: () => void; children: ReactElement }): ReactElement {
+  const pull = Gesture.Pan()
+    .runOnJS(true)
+    .onEnd(({ translationY }, finished) => {
+      if (finished && translationY > space.lg) onPull();
+    });
+  return <GestureDetector gesture={pull}>{children}</GestureDetector>;
 }
 
-/** Flick it down to close the sheet. Only the handle listens, so the gesture never fights the sheet's scrolling. */
+/** Pull it down to close the sheet. Only the handle listens, so the gesture never fights the sheet's scrolling. */
 export function SheetHandle({ onClose }: { onClose: () => void }): ReactElement {
   // Setting up a gesture is slow, above all the first time, so the sheet is drawn first.
   const drawn = useDeferredValue(true, false);
@@ -18,7 +22,7 @@ export function SheetHandle({ onClose }: { onClose: () => void }): ReactElement 
       <View style={styles.handle} />
     </View>
   );
-  return drawn ? <Flickable onFlick={onClose}>{grip}</Flickable> : grip;
+  return drawn ? <Pullable onPull={onClose}>{grip}</Pullable> : grip;
 }
 
 const styles = StyleSheet.create({
