@@ -19,17 +19,17 @@ export function onFieldOf(squad: Standing[]): { places: Standing[]; waiting: Sta
   };
 }
 
-const OFF_GROUPS: [string, PlayerState[]][] = [
-  ['Due back', ['offTemp']],
-  ['Replaced or out', ['offPermanent', 'injured']],
-  ['Bench', ['bench']],
-];
-
-export function offFieldOf(squad: Standing[]): { title: string; standings: Standing[] }[] {
-  return OFF_GROUPS.map(([title, states]) => ({
+/** Everyone who is off, in groups. With no line-up, nobody is known to be on the bench. */
+export function offFieldOf(match: Match, side: Side): { title: string; standings: Standing[] }[] {
+  const group = (title: string, ...states: PlayerState[]) => ({
     title,
-    standings: squad.filter((standing) => states.includes(standing.state)),
-  })).filter((group) => group.standings.length > 0);
+    standings: match.squads[side].filter(({ state }) => states.includes(state)),
+  });
+  return [
+    group('Due back', 'offTemp'),
+    group('Replaced or out', 'offPermanent', 'injured'),
+    group(hasLineUp(match, side) ? 'Bench' : 'Named so far', 'bench'),
+  ].filter(({ standings }) => standings.length > 0);
 }
 
 /** The player whose place this one is keeping; the latest to leave it, if there are several. */

@@ -1,7 +1,6 @@
 import { reasonEvent } from '@/game/entry/open';
 import { removeEvent } from '@/game/log';
-import { newlyBroken } from '@/game/replay';
-import { brokenText } from '@/game/wording';
+import { breaksOf } from '@/game/wording';
 import { confirmEntry } from '@/store/entry-actions';
 import { addTime, startOrPause, undo } from '@/store/game-actions';
 import {
@@ -58,7 +57,7 @@ describe('Needs fixing', () => {
   test('a deletion lists what it would break', () => {
     const { game } = chain();
     const after = removeEvent(game, game.events[0].id);
-    expect(newlyBroken(game, after).map((step) => brokenText(after, step))).toEqual([BROKEN]);
+    expect(breaksOf(game, after)).toEqual([BROKEN]);
   });
 
   test('a back-dated event lists what it would break', () => {

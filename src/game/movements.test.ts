@@ -288,7 +288,7 @@ describe('the board', () => {
 
   test('groups those who are off', () => {
     expect(
-      offFieldOf(busy().match.squads.home).map(({ title, standings }) => [title, numbers(standings)]),
+      offFieldOf(busy().match, 'home').map(({ title, standings }) => [title, numbers(standings)]),
     ).toEqual([
       ['Due back', [2, 7]],
       ['Replaced or out', [1, 9, 10]],

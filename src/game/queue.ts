@@ -2,6 +2,7 @@ import { CODES } from '@/game/codes';
 import { queuedDraft } from '@/game/entry/open';
 import type { Outcome } from '@/game/entry/outcome';
 import { planEntry } from '@/game/entry/plan';
+import { NO_PLACE } from '@/game/slots';
 import type { Game, PendingSub } from '@/game/types';
 import { playerText, teamName } from '@/game/wording';
 
@@ -12,8 +13,7 @@ export function removePending(game: Game, id: number): Game {
 /** What applying a pre-loaded change at the current clock would do, checked against the players as they are now. */
 export function tryPending(game: Game, pending: PendingSub, now: number): Outcome {
   const { outcome } = planEntry(game, queuedDraft(game, pending, now));
-  if (outcome.status === 'incomplete')
-    return { status: 'refused', text: 'No sent-off player’s place is empty' };
+  if (outcome.status === 'incomplete') return { status: 'refused', text: NO_PLACE };
   return outcome.status === 'ready' ? { ...outcome, game: removePending(outcome.game, pending.id) } : outcome;
 }
 

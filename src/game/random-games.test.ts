@@ -20,7 +20,7 @@ test('each player has exactly one state, and it agrees with their timers and spe
   forRandomGames(1, ({ match, game }) => {
     const listed = SIDES.flatMap((side) => [
       ...match.squads[side].filter(isOn),
-      ...offFieldOf(match.squads[side]).flatMap(({ standings }) => standings),
+      ...offFieldOf(match, side).flatMap(({ standings }) => standings),
     ]);
     expect(listed.map(({ player }) => player.id).sort()).toEqual(game.players.map(({ id }) => id).sort());
     const muddled = listed.filter(

@@ -107,9 +107,3 @@ export function wearing(match: Match, side: Side, shirt: number | null | undefin
 export function needingFix(match: Match): Step[] {
   return match.steps.filter((step) => step.fault);
 }
-
-/** The events that a correction would make impossible. */
-export function newlyBroken(before: Facts, after: Facts): Step[] {
-  const already = new Set(needingFix(replay(before)).map((step) => step.event.id));
-  return needingFix(replay(after)).filter((step) => !already.has(step.event.id));
-}

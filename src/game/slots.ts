@@ -110,6 +110,8 @@ export function placesFor(code: Code | null, squad: Standing[]): Standing[] {
   return squad.filter((standing) => standing.gap && (!fills || standing.reason === fills));
 }
 
+export const NO_PLACE = 'No sent-off player’s place is empty';
+
 /** What makes an event impossible, in two parts so that a time can go between them. */
 export type Fault = { what: string; why: string | null };
 
@@ -126,7 +128,7 @@ export function faultOf(
   }
   const fillsPlace = detail.kind === 'substitution' && CODES[detail.subType].fills && !cast.playerOffId;
   if (fillsPlace && placesFor(detail.subType, squad).length === 0) {
-    return { what: 'No sent-off player’s place is empty', why: null };
+    return { what: NO_PLACE, why: null };
   }
   return null;
 }

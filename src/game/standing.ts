@@ -90,9 +90,8 @@ export function spellsOf({ stints }: Standing, played: number): Spell[] {
     .filter((spell) => spell.to > spell.from);
 }
 
-export function secondsOnField({ stints }: Standing, played: number): number {
-  return stints.reduce((sum, { state, from }, index) => {
-    const to = Math.min(played, stints[index + 1]?.from ?? played);
-    return state === 'onField' ? sum + Math.max(0, to - from) : sum;
-  }, 0);
+export function secondsOnField(standing: Standing, played: number): number {
+  return spellsOf(standing, played)
+    .filter(({ state }) => state === 'onField')
+    .reduce((sum, { from, to }) => sum + to - from, 0);
 }

@@ -34,6 +34,11 @@ export function periodEnd(timing: Timing, period: Period): number {
   return whistle === undefined ? Infinity : Math.max(whistle, nominalEnd(timing, period));
 }
 
+/** A moment moved by some seconds, though never to before its period's start. */
+export function nudged(timing: Timing, { period, gameTimeSeconds }: Moment, seconds: number): Moment {
+  return { period, gameTimeSeconds: Math.max(periodStart(timing, period), gameTimeSeconds + seconds) };
+}
+
 /** How far the periods before this one overran, in all. */
 export function addedBefore(timing: Timing, period: Period): number {
   return PERIODS.slice(0, period - 1).reduce(

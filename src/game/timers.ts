@@ -14,7 +14,7 @@ function everyone(match: Match): Standing[] {
 }
 
 /** Oldest first. */
-export function openBins(match: Match): Binned[] {
+function openBins(match: Match): Binned[] {
   return everyone(match)
     .filter((standing): standing is Binned => standing.bin !== null)
     .sort((a, b) => a.bin.start - b.bin.start || a.bin.eventId - b.bin.eventId);
@@ -66,7 +66,7 @@ export function waitOf(match: Match, standing: Standing, { now, played, moment }
   return care && careWait(care, now);
 }
 
-export function careWait(care: Care, now: number): Wait {
+function careWait(care: Care, now: number): Wait {
   const seconds = careSeconds(care, now);
   return {
     before: '',

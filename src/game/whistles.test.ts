@@ -1,4 +1,5 @@
-import { nextWhistle } from '@/game/whistles';
+import { nudged } from '@/game/time';
+import { nextWhistle, whistleHint } from '@/game/whistles';
 import { addTime, deleteWhistle, editWhistle, setWhistle, startOrPause, undo } from '@/store/game-actions';
 import {
   CHANGE,
@@ -14,7 +15,23 @@ import {
 
 const TRY = { from: 'play', action: 'try' };
 
+test('a time nudged earlier stops at the start of its period', () => {
+  const { game } = newGame();
+  expect(nudged(game, moment(2, '40:15'), -10)).toEqual(moment(2, '40:05'));
+  expect(nudged(game, moment(2, '40:05'), -10)).toEqual(moment(2, '40:00'));
+});
+
 describe('setting a whistle', () => {
+  test('the menu says what each would do to the clock', () => {
+    const hints = ({ game, present }) => [1, 2].map((period) => whistleHint(game, period, present));
+    const app = newGame().at('38:00');
+    expect(hints(app)).toEqual(['Pauses the clock and moves it forward by 2:00.', 'Set half time first.']);
+    expect(hints(app.whistle().at('81:30'))).toEqual([
+      'Set at 38:00. To change that, tap it in the log.',
+      'Pauses the clock, and keeps 1:30 of added time.',
+    ]);
+  });
+
   test('each is offered once, in order, and pauses the clock', () => {
     const app = newGame().at('41:00').do(setWhistle(2));
     expect([nextWhistle(app.game), app.clock]).toEqual([1, '41:00']);

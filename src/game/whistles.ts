@@ -1,6 +1,6 @@
-import { presentOf, shifted } from '@/game/clock';
+import { presentOf, shifted, type Present } from '@/game/clock';
 import { pullBack } from '@/game/log';
-import { nominalEnd, periodEnd } from '@/game/time';
+import { PERIOD_WORDS, clockText, nominalEnd, periodEnd } from '@/game/time';
 import type { Game, Period } from '@/game/types';
 
 export type WhistledPeriod = 1 | 2;
@@ -9,6 +9,22 @@ export const WHISTLE_WORDS: Record<WhistledPeriod, string> = { 1: 'Half time', 2
 
 export function nextWhistle(game: Game): WhistledPeriod | null {
   return game.whistles.length < 2 ? ((game.whistles.length + 1) as WhistledPeriod) : null;
+}
+
+/** The period being played, or the whistle that has just ended one. */
+export function phaseWords({ ended, moment }: Present): string {
+  return ended ? WHISTLE_WORDS[ended as WhistledPeriod] : PERIOD_WORDS[moment.period];
+}
+
+/** What setting this whistle now would do, or why it cannot be set. */
+export function whistleHint(game: Game, period: WhistledPeriod, { moment }: Present): string {
+  const blown = game.whistles[period - 1];
+  if (blown !== undefined) return `Set at ${clockText(blown)}. To change that, tap it in the log.`;
+  if (nextWhistle(game) !== period) return 'Set half time first.';
+  const early = nominalEnd(game, period) - moment.gameTimeSeconds;
+  return early > 0
+    ? `Pauses the clock and moves it forward by ${clockText(early)}.`
+    : `Pauses the clock, and keeps ${clockText(-early)} of added time.`;
 }
 
 /** Gives a whistle its reading. Events then past the period's end move back to it. */

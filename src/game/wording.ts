@@ -1,6 +1,6 @@
 import { CODES, ruleOf, type Code } from '@/game/codes';
 import type { HeadCount } from '@/game/places';
-import type { Facts, Step } from '@/game/replay';
+import { needingFix, replay, type Facts, type Step } from '@/game/replay';
 import { KICKS, SCORES } from '@/game/scoring';
 import type { Fault } from '@/game/slots';
 import { STATUSES } from '@/game/statuses';
@@ -110,6 +110,14 @@ export function faultText({ what, why }: Fault, time: string | null): string {
 export function brokenText(facts: Facts, step: Step): string {
   const cause = step.fault && faultText(step.fault, null);
   return `${momentText(facts, step.event)} ${stepText(facts, step)}: ${cause}`;
+}
+
+/** The events that a correction would make impossible, each with its cause. */
+export function breaksOf(before: Facts, after: Facts): string[] {
+  const already = new Set(needingFix(replay(before)).map(({ event }) => event.id));
+  return needingFix(replay(after))
+    .filter(({ event }) => !already.has(event.id))
+    .map((step) => brokenText(after, step));
 }
 
 export function resultText({ homeTeam, awayTeam }: Teams, score: Score): string {

@@ -15,14 +15,14 @@ import { lastOpenPeriod, timeFault } from '@/game/clock';
 import { isPlay } from '@/game/entry/actions';
 import type { Draft } from '@/game/entry/draft';
 import { removeEvent } from '@/game/log';
-import { newlyBroken } from '@/game/replay';
-import { periodStart } from '@/game/time';
+import { nudged } from '@/game/time';
 import { SIDES, type Game, type Moment } from '@/game/types';
-import { brokenText, teamName } from '@/game/wording';
-import { useAppDispatch, useAppSelector, usePresent } from '@/hooks/use-store';
+import { breaksOf, teamName } from '@/game/wording';
+import { useAppDispatch, usePresent } from '@/hooks/use-store';
 import { cancelEntry, confirmEntry, pickEntry } from '@/store/entry-actions';
 import { deleteEvent } from '@/store/game-actions';
 import { latestPlan } from '@/store/selectors';
+import { readTime } from '@/store/tick';
 
 function EventTimeForm({
   game,
@@ -36,16 +36,13 @@ function EventTimeForm({
   onCancel: () => void;
 }): ReactElement {
   const lastPeriod = usePresent(lastOpenPeriod);
-  const now = useAppSelector(
-    ({ live }) => live.now,
-    (a, b) => Math.abs(a - b) < 1000,
-  );
+  const dispatch = useAppDispatch();
   return (
     <TimeForm
       title="Time of the event"
       initial={moment}
       lastPeriod={lastPeriod}
-      faultOf={(time) => timeFault(game, time, now)}
+      faultOf={(time) => timeFault(game, time, dispatch(readTime()))}
       onSet={onSet}
       onCancel={onCancel}
     />
@@ -69,16 +66,9 @@ export function EntrySheet({ game, draft }: { game: Game; draft: Draft }): React
     if (outcome.status === 'ready') unlessItBreaks(outcome.breaks, () => dispatch(confirmEntry(another)));
   }
   function remove(id: number): void {
-    const without = removeEvent(game, id);
-    unlessItBreaks(
-      newlyBroken(game, without).map((step) => brokenText(without, step)),
-      () => dispatch(deleteEvent(id)),
-    );
+    unlessItBreaks(breaksOf(game, removeEvent(game, id)), () => dispatch(deleteEvent(id)));
   }
-  function nudge(seconds: number): void {
-    const gameTimeSeconds = Math.max(periodStart(game, moment.period), moment.gameTimeSeconds + seconds);
-    pick({ time: { ...moment, gameTimeSeconds } });
-  }
+  const nudge = (seconds: number): void => pick({ time: nudged(game, moment, seconds) });
 
   if (warning) {
     const go = (): void => {

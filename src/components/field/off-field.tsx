@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Tap } from '@/components/ui/tap';
 import { Caption, Txt } from '@/components/ui/txt';
 import { space } from '@/constants/tokens';
-import { absenceText, hasLineUp, offFieldOf, playerLabel } from '@/game/board';
+import { absenceText, offFieldOf, playerLabel } from '@/game/board';
 import type { Match } from '@/game/replay';
 import { secondsOnField, type Standing } from '@/game/standing';
 import { clockText } from '@/game/time';
@@ -60,7 +60,7 @@ function AbsenceRow({ match, standing }: { match: Match; standing: Standing }): 
 
 /** Everyone in one team who is off: why, since when, who came on, and the time left or played. */
 export function OffField({ match, team }: { match: Match; team: Side }): ReactElement {
-  const groups = offFieldOf(match.squads[team]);
+  const groups = offFieldOf(match, team);
   if (groups.length === 0)
     return <EmptyState title="Nobody is off the field" hint="Add players to the squad to have a bench." />;
   return (
@@ -68,9 +68,7 @@ export function OffField({ match, team }: { match: Match; team: Side }): ReactEl
       {groups.map(({ title, standings }, index) => (
         <Fragment key={title}>
           <View style={[styles.row, index > 0 && common.divided]}>
-            <Caption role="heading">
-              {title === 'Bench' && !hasLineUp(match, team) ? 'Named so far' : title}
-            </Caption>
+            <Caption role="heading">{title}</Caption>
           </View>
           {standings.map((standing) => (
             <AbsenceRow key={standing.player.id} match={match} standing={standing} />

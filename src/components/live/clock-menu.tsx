@@ -6,22 +6,12 @@ import { common } from '@/components/ui/common';
 import { LiveText } from '@/components/ui/live-text';
 import { SheetPage } from '@/components/ui/sheet';
 import { TimeForm } from '@/components/ui/time-form';
-import { tooEarly, type Present } from '@/game/clock';
+import { tooEarly } from '@/game/clock';
 import { clockText, nominalEnd } from '@/game/time';
 import type { Game, Moment } from '@/game/types';
-import { WHISTLE_WORDS, nextWhistle, type WhistledPeriod } from '@/game/whistles';
+import { WHISTLE_WORDS, nextWhistle, whistleHint, type WhistledPeriod } from '@/game/whistles';
 import { useAppDispatch, usePresent } from '@/hooks/use-store';
 import { deleteWhistle, editWhistle, setReading, setWhistle } from '@/store/game-actions';
-
-function whistleHint(game: Game, period: WhistledPeriod, { moment }: Present): string {
-  const blown = game.whistles[period - 1];
-  if (blown !== undefined) return `Set at ${clockText(blown)}. To change that, tap it in the log.`;
-  if (nextWhistle(game) !== period) return 'Set half time first.';
-  const early = nominalEnd(game, period) - moment.gameTimeSeconds;
-  return early > 0
-    ? `Pauses the clock and moves it forward by ${clockText(early)}.`
-    : `Pauses the clock, and keeps ${clockText(-early)} of added time.`;
-}
 
 function SetClockButton({ onPress }: { onPress: (moment: Moment) => void }): ReactElement {
   const moment = usePresent((present) => present.moment);

@@ -10,18 +10,13 @@ import { BackButton } from '@/components/ui/screen';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { space } from '@/constants/tokens';
-import type { Present } from '@/game/clock';
 import type { Match } from '@/game/replay';
-import { PERIOD_WORDS, clockText } from '@/game/time';
-import { WHISTLE_WORDS, type WhistledPeriod } from '@/game/whistles';
+import { clockText } from '@/game/time';
+import { phaseWords } from '@/game/whistles';
 import { useAppDispatch, useAppSelector, usePresent } from '@/hooks/use-store';
 import { addTime, undo } from '@/store/game-actions';
 import { showSheet } from '@/store/live-slice';
 import { selectUndo } from '@/store/selectors';
-
-function phaseWords({ ended, moment }: Present): string {
-  return ended ? WHISTLE_WORDS[ended as WhistledPeriod] : PERIOD_WORDS[moment.period];
-}
 
 function ClockFace({ onPress }: { onPress: () => void }): ReactElement {
   const reading = usePresent(({ moment }) => clockText(moment.gameTimeSeconds));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -10,7 +10,7 @@ import { Complaint, Txt } from '@/components/ui/txt';
 import { LIMITS } from '@/game/input';
 import { pendingText, tryPending } from '@/game/queue';
 import type { Game, Side } from '@/game/types';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppDispatch } from '@/hooks/use-store';
 import { openEntry } from '@/store/entry-actions';
 import { applyQueued, removeQueued } from '@/store/game-actions';
 
@@ -26,10 +26,7 @@ export function QueueSheet({
 }): ReactElement {
   const dispatch = useAppDispatch();
   // Whether a change is possible does not depend on the passing seconds, so ticks are ignored.
-  const openedAt = useAppSelector(
-    ({ live }) => live.now,
-    () => true,
-  );
+  const [openedAt] = useState(() => Date.now());
   const rows = game.queue.map((pending) => ({ pending, outcome: tryPending(game, pending, openedAt) }));
 
   const footer = (

@@ -4,10 +4,9 @@ import { SquadRowFields, SquadRows, type ChangeRows } from '@/components/setup/s
 import { Answers, BreaksQuestion } from '@/components/ui/question';
 import { SheetPage } from '@/components/ui/sheet';
 import { Complaint, Txt } from '@/components/ui/txt';
-import { newlyBroken } from '@/game/replay';
 import { canRemove, rowsOf, squadErrors, withSquad, type SquadRow } from '@/game/squads';
 import type { Game, Side } from '@/game/types';
-import { brokenText, teamName } from '@/game/wording';
+import { breaksOf, teamName } from '@/game/wording';
 import { useAppDispatch } from '@/hooks/use-store';
 import { changeSquad } from '@/store/game-actions';
 
@@ -41,8 +40,8 @@ export function SquadSheet({
 
   function save(warned: boolean): void {
     const changed = withSquad(game, team, rows);
-    const broken = warned ? [] : newlyBroken(game, changed);
-    if (broken.length > 0) return setBreaks(broken.map((step) => brokenText(changed, step)));
+    const broken = warned ? [] : breaksOf(game, changed);
+    if (broken.length > 0) return setBreaks(broken);
     dispatch(changeSquad(team, rows));
     finish(changed);
   }

@@ -5,10 +5,10 @@ import { logAround, type Draft, type Shirts } from '@/game/entry/draft';
 import type { Casting } from '@/game/entry/pickers';
 import { notesOf, sentenceOf } from '@/game/entry/sentence';
 import { LIMITS, parseShirt } from '@/game/input';
-import { newlyBroken, replay } from '@/game/replay';
+import { replay } from '@/game/replay';
 import { currentPeriod, momentText, periodEnd } from '@/game/time';
 import { ROLES, type Cast, type Game, type Moment, type Player, type Side } from '@/game/types';
-import { brokenText, faultText, stepText } from '@/game/wording';
+import { breaksOf, faultText, stepText } from '@/game/wording';
 
 export const QUEUE_FULL = `Maximum ${LIMITS.queue} pre-loaded substitutions`;
 
@@ -84,13 +84,7 @@ function record(
     notes: notesOf(then, steps, joined),
     words: steps.map((step) => stepText(then, step)).join('; '),
   } as const;
-  if (!draft.queued || !isCode(action)) {
-    return {
-      ...ready,
-      game: after,
-      breaks: newlyBroken(before, after).map((step) => brokenText(after, step)),
-    };
-  }
+  if (!draft.queued || !isCode(action)) return { ...ready, game: after, breaks: breaksOf(before, after) };
   if (game.queue.length >= LIMITS.queue) return refused(QUEUE_FULL);
   const queue = [...game.queue, { id: game.nextId, team, subType: action, ...cast }];
   return { ...ready, game: { ...game, queue, nextId: game.nextId + 1 }, breaks: [] };

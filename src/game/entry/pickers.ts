@@ -47,8 +47,6 @@ export type Picker = {
   role: Role;
   team: Side;
   question: string;
-  /** What the part is, for a screen reader. */
-  part: string;
   choices: ShirtChoice[];
   replacedEarlier: ShirtChoice[];
   selected: number | null | undefined;
@@ -96,7 +94,6 @@ function pickerFor(scene: Match, draft: Draft, slot: Slot, team: Side, shirts: S
     role,
     team,
     question: open === 'anyShirt' ? teamName(scene, team) : slot.question,
-    part: slot.question,
     choices: choices.filter(({ shirt }) => !recalled.includes(shirt)),
     replacedEarlier: choices.filter(({ shirt }) => recalled.includes(shirt)),
     selected,
