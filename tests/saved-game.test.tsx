@@ -24,7 +24,7 @@ test('check 11: a saved game shows its scorers, and only its notes can change', 
   await type('Report notes', 'Wet ball');
   expectReadOnlyButForNotes();
   const scorers = group('Scorers · Bath');
-  for (const words of ['10', '1 try at 12:00; 1 conversion at 12:00', '7']) {
+  for (const words of ['No. 10', '1 try at 12:00; 1 conversion at 12:00', '7']) {
     expect(scorers.getByText(words)).toBeVisible();
   }
 

@@ -18,7 +18,7 @@ test('the tally lists Unknown and penalty tries, so it adds up to the score', as
     ['Penalty try', '7', '1 penalty try at 20:00'],
     ['Unknown', '5', '1 try at 3:00'],
   ]);
-  expect(cells(summary, 'Scorers · Valley', 'who', 'value')).toEqual([['10', '3']]);
+  expect(cells(summary, 'Scorers · Valley', 'who', 'value')).toEqual([['No. 10', '3']]);
 });
 
 test('a second yellow is two yellows and a red, and front-row swaps are not cards', async () => {
@@ -64,9 +64,9 @@ test('time on field gives each player’s total and final status', async () => {
   const summary = await newGame().at('10:00').sub('I', 2, 16).at('30:00').save();
   const rows = cells(summary, 'Time on field · Harbour', 'who', 'value', 'detail');
   expect([rows[1], rows[15], rows[16]]).toEqual([
-    ['2', '10:00', 'Injury replacement at 10:00 · 16 on'],
-    ['16', '20:00', 'On field at the end'],
-    ['17', '0:00', 'Not used'],
+    ['No. 2', '10:00', 'Injury replacement at 10:00 · 16 on'],
+    ['No. 16', '20:00', 'On field at the end'],
+    ['No. 17', '0:00', 'Not used'],
   ]);
   expect(sectionOf(summary, 'Time on field · Harbour').note).toBe('');
   expect(sectionOf(summary, 'Time on field · Valley').note).toContain('No replacements were logged');
@@ -75,7 +75,7 @@ test('time on field gives each player’s total and final status', async () => {
 test('a bench player who scored is not reported as unused', async () => {
   const summary = await newGame().at('60:00').play('try', 21).save();
   expect(cells(summary, 'Time on field · Harbour', 'who', 'detail')[20]).toEqual([
-    '21',
+    'No. 21',
     'No time on field was logged',
   ]);
 });

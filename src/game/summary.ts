@@ -6,7 +6,7 @@ import { replay, type Match, type Step } from '@/game/replay';
 import { SCORES, SCORE_TYPES } from '@/game/scoring';
 import { isOn, secondsOnField, spellsOf, type Spell, type Standing } from '@/game/standing';
 import { addedBefore, clockText, momentText, nominalEnd, playedAt } from '@/game/time';
-import { SIDES, isMovement, type Game, type Moment, type Score, type Side } from '@/game/types';
+import { SIDES, isMovement, type Game, type Moment, type Player, type Score, type Side } from '@/game/types';
 import {
   castText,
   codeOf,
@@ -60,11 +60,14 @@ export function halfTimeOf(match: Match): number | null {
   return match.whistles.length > 0 ? playedAt(match, { period: 2, gameTimeSeconds: 0 }) : null;
 }
 
+/** A bare shirt number could be taken for the points or minutes beside it. */
+const rowName = (player: Player): string => (player.name ? playerText(player) : `No. ${player.number}`);
+
 function scorers(match: Match, side: Side): SummarySection {
   const tally = new Map<string, Step[]>();
   for (const step of match.steps) {
     if (step.event.kind !== 'score' || step.event.team !== side) continue;
-    const who = castText(step, playerText) || SCORES.penaltyTry.words;
+    const who = castText(step, rowName) || SCORES.penaltyTry.words;
     tally.set(who, [...(tally.get(who) ?? []), step]);
   }
   const rows = [...tally].map(([who, steps]) => {
@@ -162,7 +165,7 @@ function timeOnField(match: Match, side: Side, played: number, added: number): S
   ];
   const rows = match.squads[side].map((standing) => ({
     code: standing.state === 'bench' ? null : standing.reason,
-    who: playerText(standing.player),
+    who: rowName(standing.player),
     detail: finalStatus(match, standing),
     value: clockText(secondsOnField(standing, played)),
     spells: spellsOf(standing, played),
