@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 export { expect };
 
+const DOUBLE_TAP_MS = 350;
 const KICK_OFF = '2026-03-14T14:00:00';
 const startingWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`);
 
@@ -13,6 +14,7 @@ export function secondsOf(reading) {
 /** Drives the app by the names that a screen reader hears, and counts the taps. */
 export class App {
   taps = 0;
+  spot = { x: NaN, y: NaN };
 
   constructor(page) {
     this.page = page;
@@ -75,17 +77,34 @@ export class App {
     });
   }
 
-  async doubleTap(name) {
+  /** Moves onto a target. The app takes a quick tap near the last for half of a double tap, so that one waits. */
+  async reach(target) {
     await this.sheetAtRest();
-    await this.button(name).dblclick();
+    const control = target.click ? target : this.button(target);
+    await control.hover();
+    const { x, y, width, height } = await control.boundingBox();
+    const spot = { x: x + width / 2, y: y + height / 2 };
+    if (Math.hypot(spot.x - this.spot.x, spot.y - this.spot.y) < 48)
+      await this.page.waitForTimeout(DOUBLE_TAP_MS);
+    this.spot = spot;
+    return control;
+  }
+
+  /** Two taps on one spot, `gap` ms apart however slow the machine. */
+  async doubleTap(target, gap = 0) {
+    await this.reach(target);
+    await this.withTimeHeld(async () => {
+      await this.page.mouse.click(this.spot.x, this.spot.y);
+      await this.page.clock.runFor(gap);
+      await this.page.mouse.click(this.spot.x, this.spot.y);
+    });
   }
 
   /** Taps each in turn: a locator, or a button by its name. */
   async tap(...targets) {
     for (const target of targets) {
       this.taps += 1;
-      await this.sheetAtRest();
-      await (target.click ? target : this.button(target)).click();
+      await (await this.reach(target)).click();
     }
   }
 

@@ -1,10 +1,9 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { common } from '@/components/ui/common';
-import { DoubleTapShield } from '@/components/ui/double-tap-shield';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
@@ -24,7 +23,6 @@ export function Screen({
   children: ReactNode;
 }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const focused = useIsFocused();
   return (
     <View
       collapsable={false}
@@ -36,12 +34,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" enabled={!covered} style={common.grow}>
         <View style={[styles.header, { paddingTop: top }]}>{header}</View>
         {children}
-        {footer && (
-          <View style={styles.footer}>
-            {footer}
-            {focused && <DoubleTapShield />}
-          </View>
-        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );

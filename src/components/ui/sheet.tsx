@@ -4,7 +4,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { common } from '@/components/ui/common';
-import { DoubleTapShield } from '@/components/ui/double-tap-shield';
+import { unlessStray } from '@/components/ui/double-tap';
 import { SheetHandle } from '@/components/ui/sheet-handle';
 import { Txt } from '@/components/ui/txt';
 import { corner, palette, space } from '@/constants/tokens';
@@ -44,7 +44,7 @@ export function Sheet({
       backdropTransitionInTiming={SLIDE_MS}
       backdropTransitionOutTiming={SLIDE_MS}
       useNativeDriver={Platform.OS !== 'web'}
-      onBackdropPress={onClose}
+      onBackdropPress={unlessStray(onClose)}
       onBackButtonPress={onClose}
       style={styles.modal}
     >
@@ -100,10 +100,7 @@ export function SheetPage({
       >
         {children}
       </ScrollView>
-      <View style={[styles.footer, common.tight]}>
-        {footer}
-        <DoubleTapShield />
-      </View>
+      <View style={[styles.footer, common.tight]}>{footer}</View>
     </>
   );
 }

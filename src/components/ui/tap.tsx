@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { unlessStray } from '@/components/ui/double-tap';
 import { TOUCH } from '@/constants/tokens';
 
-export type TapProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+export type TapProps = Omit<PressableProps, 'style' | 'onPress'> & {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+};
 
 /** Anything that can be tapped: big enough for a thumb, with a role, and showing that it was pressed. */
-export function Tap({ style, disabled, ...rest }: TapProps): ReactElement {
+export function Tap({ style, disabled, onPress, ...rest }: TapProps): ReactElement {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={unlessStray(onPress)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />
