@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 
 import { wakeLocks } from './support/phone-device';
-import { control, leaveFor, moveTime, tap, text, wait } from './support/phone-driver';
+import { control, field, leaveFor, moveTime, tap, text, type, wait } from './support/phone-driver';
 import { bins, clock, log, record, setClock, startGame } from './support/phone-match';
 
 test('check 3: the clock counts, and keeps counting in the background', async () => {
@@ -40,6 +40,15 @@ test.each([3600, -3600])(
     expect(text('Ended at 0:10')).toBeOnTheScreen();
   },
 );
+
+test('a half-typed time outlasts a change in the phone’s time', async () => {
+  await startGame();
+  await tap('Try', /^Time 0:00/);
+  await type('Seconds', '45');
+  moveTime(120);
+  await wait(1);
+  expect(field('Seconds')).toHaveDisplayValue('45');
+});
 
 test('check 5: a sin bin runs on across half time', async () => {
   await startGame();

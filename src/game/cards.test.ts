@@ -148,7 +148,7 @@ describe('red card replacements', () => {
 describe('sin bins', () => {
   test('a bin stays at 0:00 until the return is recorded', () => {
     const app = newGame().card('YC', 7).at('14:00');
-    expect([app.timer(7), app.strip, app.count()]).toEqual(['0:00 served', [7], SHORT]);
+    expect([app.timer(7), app.strip, app.count()]).toEqual(['0:00 bin over', [7], SHORT]);
   });
 
   test('an early return is allowed and says what is left to serve', () => {

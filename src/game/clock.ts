@@ -3,6 +3,7 @@ import {
   clockText,
   currentPeriod,
   elapsedMs,
+  nominalEnd,
   periodEnd,
   periodStart,
   playedAt,
@@ -61,11 +62,23 @@ export function setClock(game: Game, seconds: number, now: number): Game {
   return { ...game, clock: shifted(game.clock, seconds * 1000 - elapsedMs(game.clock, now), now) };
 }
 
-export function tooEarly(timing: Timing, { period, gameTimeSeconds }: Moment): string | null {
+function tooEarly(timing: Timing, { period, gameTimeSeconds }: Moment): string | null {
   const start = periodStart(timing, period);
   return gameTimeSeconds < start
     ? `Too early: ${PERIOD_WORDS[period].toLowerCase()} starts at ${clockText(start)}`
     : null;
+}
+
+/**
+ * Why a period cannot have ended at this time, if it cannot. The clock may have been left paused, so an end past
+ * the moment `reached` is allowed, but one a whole half over time is a slip of the thumb.
+ */
+export function endFault(timing: Timing, end: Moment, reached: Moment): string | null {
+  const recorded = end.period === reached.period ? reached.gameTimeSeconds : periodEnd(timing, end.period);
+  const latest = Math.max(recorded, nominalEnd(timing, end.period) + timing.halfLength * 60);
+  return end.gameTimeSeconds > latest
+    ? `Too late: ${PERIOD_WORDS[end.period].toLowerCase()} ends by ${clockText(latest)}`
+    : tooEarly(timing, end);
 }
 
 /** Why the user cannot give an event this time, if they cannot. */

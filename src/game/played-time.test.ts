@@ -22,7 +22,7 @@ describe('played time', () => {
     expect(app.whistle().clock).toBe('40:00');
     expect(app.timer(7)).toBe('8:00 left');
     expect(app.at('47:59').timer(7)).toBe('0:01 left');
-    expect(app.at('48:00').timer(7)).toBe('0:00 served');
+    expect(app.at('48:00').timer(7)).toBe('0:00 bin over');
   });
 
   test.each([
@@ -33,7 +33,7 @@ describe('played time', () => {
     expect(app.timer(7)).toBe(left);
     expect(app.whistle().timer(7)).toBe(left);
     expect(app.at(almost).timer(7)).toBe('0:01 left');
-    expect(app.at(over).timer(7)).toBe('0:00 served');
+    expect(app.at(over).timer(7)).toBe('0:00 bin over');
   });
 
   test('a spell from 41:00 of a 43-minute half to 50:00 is 12:00', () => {
@@ -172,7 +172,7 @@ describe('other lengths of game', () => {
   test('sevens has two-minute bins, seven a side and whistles at 7:00 and 14:00', () => {
     const app = newGame({ halfLength: 7 }).at('6:30').card('YC', 3).at('7:45').whistle();
     expect([app.clock, app.timer(3)]).toEqual(['7:00', '0:45 left']);
-    expect(app.at('7:45').timer(3)).toBe('0:00 served');
+    expect(app.at('7:45').timer(3)).toBe('0:00 bin over');
     expect([app.at('14:20').whistle().clock, app.played(1)]).toEqual(['14:00', '15:05']);
   });
 

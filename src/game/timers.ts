@@ -52,7 +52,7 @@ export function waitOf(match: Match, standing: Standing, { now, played, moment }
   const { bin, care } = standing;
   if (bin) {
     const left = binLeft(bin, played);
-    if (left === 0) return { before: '', time: '0:00', after: 'served', due: true };
+    if (left === 0) return { before: '', time: '0:00', after: 'bin over', due: true };
     if (stripBins(match, played).some((timed) => timed.player === standing.player)) {
       return { before: '', time: clockText(left), after: 'left', due: false };
     }

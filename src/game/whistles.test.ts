@@ -1,3 +1,4 @@
+import { endFault } from '@/game/clock';
 import { nudged } from '@/game/time';
 import { nextWhistle, whistleHint } from '@/game/whistles';
 import { addTime, deleteWhistle, editWhistle, setWhistle, startOrPause, undo } from '@/store/game-actions';
@@ -19,6 +20,18 @@ test('a time nudged earlier stops at the start of its period', () => {
   const { game } = newGame();
   expect(nudged(game, moment(2, '40:15'), -10)).toEqual(moment(2, '40:05'));
   expect(nudged(game, moment(2, '40:05'), -10)).toEqual(moment(2, '40:00'));
+});
+
+test.each([
+  [moment(2, '82:00'), '55:00', null],
+  [moment(2, '120:00'), '55:00', null],
+  [moment(2, '800:00'), '55:00', 'Too late: 2nd half ends by 120:00'],
+  [moment(2, '130:00'), '135:00', null],
+  [moment(1, '90:00'), '135:00', 'Too late: 1st half ends by 80:00'],
+  [moment(2, '8:00'), '55:00', 'Too early: 2nd half starts at 40:00'],
+])('an end at %j with the clock at %s: %s', (end, clock, fault) => {
+  const { game, present } = newGame().at('41:00').whistle().at(clock);
+  expect(endFault(game, end, present.moment)).toBe(fault);
 });
 
 describe('setting a whistle', () => {

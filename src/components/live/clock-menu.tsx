@@ -6,7 +6,7 @@ import { common } from '@/components/ui/common';
 import { LiveText } from '@/components/ui/live-text';
 import { SheetPage } from '@/components/ui/sheet';
 import { TimeForm } from '@/components/ui/time-form';
-import { tooEarly } from '@/game/clock';
+import { endFault } from '@/game/clock';
 import { clockText, nominalEnd } from '@/game/time';
 import type { Game, Moment } from '@/game/types';
 import { WHISTLE_WORDS, nextWhistle, whistleHint, type WhistledPeriod } from '@/game/whistles';
@@ -69,12 +69,13 @@ export function WhistleSheet({
   onClose: () => void;
 }): ReactElement {
   const dispatch = useAppDispatch();
+  const blown = { period, gameTimeSeconds: game.whistles[period - 1] ?? 0 };
   return (
     <TimeForm
       title={WHISTLE_WORDS[period]}
       hint="What the clock read at the whistle. Events past the new end move back to it."
-      initial={{ period, gameTimeSeconds: game.whistles[period - 1] ?? 0 }}
-      faultOf={(moment) => tooEarly(game, moment)}
+      initial={blown}
+      faultOf={(moment) => endFault(game, moment, blown)}
       onSet={({ gameTimeSeconds }) => dispatch(editWhistle(period, gameTimeSeconds))}
       onCancel={onClose}
     >

@@ -32,7 +32,7 @@ export function LiveSheets({ game, team }: { game: Game; team: Side }): ReactEle
   function content(): ReactElement | null {
     switch (sheet?.kind) {
       case 'entry':
-        return <EntrySheet key={sheet.draft.openedAt} game={game} draft={sheet.draft} />;
+        return <EntrySheet key={sheet.draft.editId} game={game} draft={sheet.draft} />;
       case 'clock':
         return <ClockMenu game={game} onClose={close} />;
       case 'whistle':

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { TimeForm } from '@/components/ui/time-form';
 import { Caption, Complaint, Txt } from '@/components/ui/txt';
-import { tooEarly } from '@/game/clock';
+import { endFault } from '@/game/clock';
 import { endOf, finished } from '@/game/finish';
 import { needingFix, replay } from '@/game/replay';
 import { summarise } from '@/game/summary';
@@ -81,7 +81,7 @@ export function SaveGame({ game }: { game: Game }): ReactElement {
             hint="Events past this time move back to it."
             initial={summary.end}
             lastPeriod={reached.period}
-            faultOf={(moment) => tooEarly(game, moment)}
+            faultOf={(moment) => endFault(game, moment, reached)}
             onCancel={stopCorrecting}
             onSet={(moment) => {
               setEnd(moment);
