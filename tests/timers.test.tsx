@@ -64,6 +64,17 @@ test('check 5: a sin bin runs on across half time', async () => {
   expect(bins()).toEqual(['Sin bin, Bath 7, 0:00']);
 });
 
+test('a pane that was hidden shows what has happened meanwhile', async () => {
+  await startGame({ squad: true });
+  await record('Card', 'Bath 7');
+  await tap('Start');
+  await leaveFor(4 * 60);
+  await tap('Pause', 'Off field');
+  expect(control(/^Bath 7,.*6:00 left$/)).toBeVisible();
+  await tap('+1 min', 'On field');
+  expect(control(/^Bath 7,.*empty place, 5:00$/)).toBeVisible();
+});
+
 test('check 6: a fourth yellow card is recorded but gets no sin bin', async () => {
   await startGame();
   for (const shirt of [1, 2, 3]) await record('Card', `Bath ${shirt}`);
